@@ -13,23 +13,23 @@ import (
 	"unicode"
 )
 
-// TaxpayerIDLength is the number of digits in a taxpayer number.
-const TaxpayerIDLength = 11
-
 // MaxTaxpayerIDsPerTrip is the largest number of taxpayer numbers that one trip can list.
 const MaxTaxpayerIDsPerTrip = 20
 
 const (
+	taxpayerIDLength    = 11
 	ctgLength           = 11
 	receiptNumberLength = 12
 )
 
+// ErrScientificNotation reports a number that a spreadsheet has rounded, such as 1,01E+10.
+var ErrScientificNotation = errors.New(
+	"is in a spreadsheet's scientific notation, which drops digits; format the column as text and enter it again")
+
 var (
-	errEmpty              = errors.New("must not be empty")
-	errCheckDigit         = errors.New("has a wrong check digit")
-	errPlateFormat        = errors.New("must have the form AAA999 or AA999AA")
-	errScientificNotation = errors.New(
-		"is in a spreadsheet's scientific notation, which drops digits; format the column as text and enter it again")
+	errEmpty       = errors.New("must not be empty")
+	errCheckDigit  = errors.New("has a wrong check digit")
+	errPlateFormat = errors.New("must have the form AAA999 or AA999AA")
 )
 
 // These patterns apply to the result of removeSeparators.
@@ -40,11 +40,11 @@ var (
 	platePattern              = regexp.MustCompile(`^([A-Z]{3}\d{3}|[A-Z]{2}\d{3}[A-Z]{2})$`)
 )
 
-var checkDigitWeights = [TaxpayerIDLength - 1]int{5, 4, 3, 2, 7, 6, 5, 4, 3, 2}
+var checkDigitWeights = [taxpayerIDLength - 1]int{5, 4, 3, 2, 7, 6, 5, 4, 3, 2}
 
 // ParseTaxpayerID returns the 11 digits of a taxpayer number (CUIT) whose check digit is valid.
 func ParseTaxpayerID(input string) (string, error) {
-	digits, err := parseDigits(normalizeNumber(input), TaxpayerIDLength)
+	digits, err := parseDigits(normalizeNumber(input), taxpayerIDLength)
 	if err != nil {
 		return "", err
 	}
@@ -99,7 +99,7 @@ func parseDigits(number string, length int) (string, error) {
 	case number == "":
 		return "", errEmpty
 	case scientificNotationPattern.MatchString(number):
-		return "", errScientificNotation
+		return "", ErrScientificNotation
 	case strings.Trim(number, "0123456789") != "":
 		return "", fmt.Errorf("must have %d digits, got a character that is neither a digit nor a separator", length)
 	case len(number) != length:
@@ -115,5 +115,5 @@ func hasValidCheckDigit(digits string) bool {
 	}
 	// A result of 10 equals no digit, which makes the number invalid.
 	expected := (11 - sum%11) % 11
-	return int(digits[TaxpayerIDLength-1]-'0') == expected
+	return int(digits[taxpayerIDLength-1]-'0') == expected
 }
