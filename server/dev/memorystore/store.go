@@ -15,6 +15,8 @@ type state struct {
 	trips     map[string]booking.Trip
 	slots     map[string]booking.Slot
 	bookings  map[string]booking.Booking
+	alertTables
+	scheduleTables
 }
 
 func newState() state {
@@ -28,10 +30,12 @@ func newState() state {
 
 func (s *state) clone() state {
 	return state{
-		terminals: maps.Clone(s.terminals),
-		trips:     maps.Clone(s.trips),
-		slots:     maps.Clone(s.slots),
-		bookings:  maps.Clone(s.bookings),
+		terminals:      maps.Clone(s.terminals),
+		trips:          maps.Clone(s.trips),
+		slots:          maps.Clone(s.slots),
+		bookings:       maps.Clone(s.bookings),
+		alertTables:    s.alertTables.clone(),
+		scheduleTables: s.scheduleTables.clone(),
 	}
 }
 

@@ -115,6 +115,10 @@ func (a assignment) applyInTx(ctx context.Context, tx Tx) (AssignResult, error) 
 	if err := tx.UpdateTripState(ctx, trip); err != nil {
 		return AssignResult{}, err
 	}
+	// Alerts are queued before the slot is locked, because other bookings wait for that lock.
+	if err := tx.EnqueueAlerts(ctx, created.ID, a.listAlertedTaxpayerIDs(previous), a.now); err != nil {
+		return AssignResult{}, err
+	}
 	// The slot is updated before the booking is inserted. The insert takes a shared lock on the slot for its foreign
 	// key, and two transactions that then upgrade that lock deadlock.
 	if err := a.updateBookedCounts(ctx, tx, previous); err != nil {
@@ -130,6 +134,13 @@ func (a assignment) applyInTx(ctx context.Context, tx Tx) (AssignResult, error) 
 		return AssignResult{}, err
 	}
 	return AssignResult{Details: created}, nil
+}
+
+func (a assignment) listAlertedTaxpayerIDs(previous *Booking) []string {
+	if previous == nil {
+		return []string{a.TaxpayerID}
+	}
+	return []string{a.TaxpayerID, previous.TaxpayerID}
 }
 
 func (a assignment) buildBooking(trip Trip) Booking {

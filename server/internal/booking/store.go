@@ -3,6 +3,7 @@ package booking
 import (
 	"context"
 	"errors"
+	"time"
 )
 
 // ErrDuplicateReceiptNumber is returned by Tx.InsertBookings. The transaction remains usable.
@@ -71,4 +72,8 @@ type Tx interface {
 	UpdateBookingStatus(ctx context.Context, booking Booking) error
 	// UpdateBookingShipments saves the Shipment and UpdatedAt of existing bookings.
 	UpdateBookingShipments(ctx context.Context, bookings []Booking) error
+
+	// EnqueueAlerts queues one alert for each device that follows any of taxpayerIDs. The booking may be inserted later
+	// in the transaction.
+	EnqueueAlerts(ctx context.Context, bookingID string, taxpayerIDs []string, now time.Time) error
 }
