@@ -13,8 +13,8 @@ var logoLines = []struct{ startX, startY, endX, endY, width float64 }{
 	{1.5, 17.5, 8, 1.5, 3},
 	{8, 1.5, 11, 1.5, 3},
 	{11, 1.5, 17.5, 17.5, 3},
-	{9.5, 8.7, 9.5, 10.4, 2.2},
-	{9.5, 14.4, 9.5, 17.9, 2.2},
+	{9.5, 9.3, 9.5, 10.9, 2},
+	{9.5, 14.7, 9.5, 17.9, 2},
 }
 
 func drawLogo(page *canvas, left, top float64) {
