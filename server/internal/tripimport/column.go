@@ -24,7 +24,7 @@ var columns = []column{
 		name:    ctgColumnName,
 		aliases: []string{"Código de trazabilidad", "Nro CTG", "N° CTG", "Número de CTG", "Traceability code"},
 		parseCell: func(cell string, row *Row) (err error) {
-			row.CTG, err = identifier.ParseCTG(cell)
+			row.CTG, err = identifier.ParseCTG(removeNumberFormat(cell))
 			return err
 		},
 	},
@@ -40,7 +40,7 @@ var columns = []column{
 		name:    "taxpayerIds",
 		aliases: []string{"CUITs", "CUIT", "Taxpayer id", "Taxpayer numbers", "Taxpayer number"},
 		parseCell: func(cell string, row *Row) (err error) {
-			row.TaxpayerIDs, err = parseTaxpayerIDs(cell)
+			row.TaxpayerIDs, err = parseTaxpayerIDs(removeNumberFormat(cell))
 			return err
 		},
 	},
@@ -64,7 +64,7 @@ var columns = []column{
 		name:    "carrierTaxId",
 		aliases: []string{"CUIT transportista", "Carrier CUIT"},
 		parseCell: func(cell string, row *Row) (err error) {
-			row.CarrierTaxID, err = identifier.ParseTaxpayerID(cell)
+			row.CarrierTaxID, err = identifier.ParseTaxpayerID(removeNumberFormat(cell))
 			return err
 		},
 	},

@@ -57,7 +57,7 @@ func parseRows(text string, fileHeader header) ([]Row, error) {
 	var rowErrors []RowError
 	rowNumbersByCTG := map[string]int{}
 	for current := range readRecords(text, fileHeader.delimiter) {
-		if isTitle(current, fileHeader) || fileHeader.isRepeatedBy(current) {
+		if !isTripRow(current, fileHeader) {
 			continue
 		}
 		if len(rows) == MaxRowCount {
@@ -79,10 +79,16 @@ func parseRows(text string, fileHeader header) ([]Row, error) {
 	return rows, nil
 }
 
-// isTitle reports whether source is above the header and does not resemble a trip. Sorting a sheet together with its
-// header moves trips above it.
-func isTitle(source record, fileHeader header) bool {
-	return source.rowNumber < fileHeader.rowNumber && len(parseCells(source, fileHeader, &Row{})) > maxBadCellCountAboveHeader
+// isTripRow reports whether source is meant as a trip, valid or not.
+func isTripRow(source record, fileHeader header) bool {
+	if source.rowNumber < fileHeader.rowNumber {
+		// Sorting a sheet together with its header moves trips above it.
+		return len(parseCells(source, fileHeader, &Row{})) <= maxBadCellCountAboveHeader
+	}
+	hasTripCell := slices.ContainsFunc(columns, func(tripColumn column) bool {
+		return hasText(fileHeader.readCell(source, tripColumn.name))
+	})
+	return source.hasBadQuote || (hasTripCell && !fileHeader.isRepeatedBy(source))
 }
 
 func parseRow(source record, fileHeader header) (Row, []RowError) {

@@ -64,6 +64,7 @@ func TestRefusalNamesTheRowColumnAndCause(t *testing.T) {
 		{"duplicate column", editFile("driverName", "driverName,Patente"), 1, "plate", "column 2 and column 8"},
 		{"rounded CTG", editFile("10100020003", `"1,01E+10"`), 2, "ctg", "scientific notation"},
 		{"rounded taxpayer number", editFile(taxpayerIDs, `"2,03E+10"`), 2, "taxpayerIds", "scientific notation"},
+		{"short CTG with a decimal", editFile("10100020003", "1010002000.0"), 2, "ctg", "must have 11 digits, got 10"},
 		{"wrong check digit", editFile("|30712345671", "|30712345672"), 2, "taxpayerIds", "entry 2 has a wrong check digit"},
 		{"no taxpayer number", editFile(taxpayerIDs, " | "), 2, "taxpayerIds", "at least one entry"},
 		{"21 taxpayer numbers", editFile(taxpayerIDs, generateTaxpayerIDs(21)), 2, "taxpayerIds", "at most 20 entries"},
