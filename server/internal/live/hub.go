@@ -15,8 +15,8 @@ import (
 	"arribo/server/internal/booking"
 )
 
-// MaxConnectionCount bounds the memory and file descriptors that one instance spends on live connections.
-const MaxConnectionCount = 5000
+// maxConnectionCount bounds the memory and file descriptors that one instance spends on live connections.
+const maxConnectionCount = 5000
 
 // Config holds a Hub's dependencies.
 type Config struct {
@@ -38,7 +38,7 @@ type Hub struct {
 
 	mutex               sync.Mutex
 	isClosed            bool
-	connectionCount     int
+	freeConnectionCount int
 	pollersByTerminalID map[string]*poller
 }
 
@@ -52,6 +52,7 @@ func NewHub(config Config) *Hub {
 			Error:            func(http.ResponseWriter, *http.Request, int, error) {}, // Serve returns the error.
 		},
 		closed:              make(chan struct{}),
+		freeConnectionCount: maxConnectionCount,
 		pollersByTerminalID: map[string]*poller{},
 	}
 }
@@ -94,7 +95,7 @@ func (h *Hub) Close() {
 func (h *Hub) acquirePoller(terminalID string) (*poller, error) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
-	if h.isClosed || h.connectionCount == MaxConnectionCount {
+	if h.isClosed || h.freeConnectionCount == 0 {
 		return nil, booking.Errorf(booking.CodeServiceUnavailable, "the server accepts no more live connections")
 	}
 	source, exists := h.pollersByTerminalID[terminalID]
@@ -104,7 +105,7 @@ func (h *Hub) acquirePoller(terminalID string) (*poller, error) {
 		h.goroutines.Go(source.pollUntilStopped)
 	}
 	source.connectionCount++
-	h.connectionCount++
+	h.freeConnectionCount--
 	h.goroutines.Add(1)
 	return source, nil
 }
@@ -119,6 +120,6 @@ func (h *Hub) releasePoller(terminalID string) {
 		close(source.stopped)
 		delete(h.pollersByTerminalID, terminalID)
 	}
-	h.connectionCount--
+	h.freeConnectionCount++
 	h.goroutines.Done()
 }
