@@ -1250,6 +1250,7 @@ components:
 
     OperatorTrip:
       description: A trip with the taxpayer numbers that the app's routes leave out.
+      x-go-type: ExtendedTrip
       allOf:
         - $ref: '#/components/schemas/Trip'
         - type: object
@@ -1299,6 +1300,7 @@ components:
             $ref: '#/components/schemas/SlotInput'
 
     OperatorSlot:
+      x-go-type: ExtendedSlot
       allOf:
         - $ref: '#/components/schemas/Slot'
         - type: object
