@@ -15,7 +15,8 @@ info:
     dashes, dots or spaces, and are returned normalised.
 
     **Errors.** Every error is an `Error` object. Branch on its `code`; the `message` is for developers. An unknown path
-    answers 404 `route_not_found`, and a known path with another method 405 `method_not_allowed`.
+    answers 404 `route_not_found`, and a known path with another method 405 `method_not_allowed`. A request body with
+    an unknown field is a 400.
 tags:
   - name: trips
     description: Finding a trip and its terminal's slots.
@@ -1155,6 +1156,7 @@ components:
     CreateBookingRequest:
       type: object
       required: [taxpayerId, tripId, slotId, positionMode]
+      additionalProperties: false
       properties:
         taxpayerId:
           $ref: '#/components/schemas/TaxpayerId'
@@ -1180,6 +1182,7 @@ components:
     CancelBookingRequest:
       type: object
       required: [taxpayerId, reason]
+      additionalProperties: false
       properties:
         taxpayerId:
           $ref: '#/components/schemas/TaxpayerId'
@@ -1194,6 +1197,7 @@ components:
       type: object
       description: The optional `id` is chosen by the client, and is returned in each alert as `subscriptionId`.
       required: [taxpayerId, expoToken, platform]
+      additionalProperties: false
       properties:
         id:
           $ref: '#/components/schemas/Id'
@@ -1223,6 +1227,7 @@ components:
       type: object
       description: Names are stored in NFC with whitespace collapsed, and their limits apply to that form.
       required: [plate, taxpayerIds, product, carrierName, carrierTaxId, driverName]
+      additionalProperties: false
       properties:
         plate:
           $ref: '#/components/schemas/Plate'
@@ -1291,6 +1296,7 @@ components:
     PutSlotsRequest:
       type: object
       required: [slots]
+      additionalProperties: false
       properties:
         slots:
           type: array
@@ -1339,6 +1345,7 @@ components:
     Schedule:
       type: object
       required: [slots]
+      additionalProperties: false
       properties:
         slots:
           type: array

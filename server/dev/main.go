@@ -27,8 +27,9 @@ import (
 
 const (
 	// dotEnvPath is relative to server/, the working directory of `go -C server run ./dev`.
-	dotEnvPath         = "../.env"
-	rateLimitPerMinute = 1_000_000
+	dotEnvPath = "../.env"
+	// rateLimitPerMinute is out of reach even under a frozen clock, which never renews a limit.
+	rateLimitPerMinute = 1_000_000_000
 )
 
 type flags struct {

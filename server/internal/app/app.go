@@ -59,13 +59,12 @@ func New(options Options) (*App, error) {
 		Logger:      options.Logger,
 	})
 	api, err := httpapi.NewHandler(httpapi.Dependencies{
-		Bookings:      bookings,
-		Alerts:        alert.NewService(options.Store, options.Clock, options.Sender != nil),
-		Schedules:     schedules,
-		LiveSlots:     liveSlots,
-		CheckDatabase: options.Store.CheckReadiness,
-		// The limiter uses real time, because its buckets would never refill under a frozen Clock.
-		Limiter:        ratelimit.NewLimiter(options.Config.RateLimitPerMinute, time.Now),
+		Bookings:       bookings,
+		Alerts:         alert.NewService(options.Store, options.Clock, options.Sender != nil),
+		Schedules:      schedules,
+		LiveSlots:      liveSlots,
+		CheckDatabase:  options.Store.CheckReadiness,
+		Limiter:        ratelimit.NewLimiter(options.Config.RateLimitPerMinute, options.Clock),
 		TrustedProxies: options.Config.TrustedProxies,
 		Logger:         options.Logger,
 	})

@@ -74,6 +74,20 @@ func (f *Fixture) CreateTrip() booking.Trip {
 	return f.PutTrip(NewTripInput())
 }
 
+// CreateTrips imports tripCount trips from NewTripInput.
+func (f *Fixture) CreateTrips(tripCount int) []booking.Trip {
+	f.t.Helper()
+	inputs, ctgs := make([]booking.TripInput, tripCount), make([]string, tripCount)
+	for index := range tripCount {
+		inputs[index] = NewTripInput()
+		ctgs[index] = inputs[index].CTG
+	}
+	require.NoError(f.t, f.Service.ImportTrips(f.t.Context(), f.Terminal.ID, inputs))
+	trips, err := f.Store.ListTripsByCTG(f.t.Context(), ctgs)
+	require.NoError(f.t, err)
+	return trips
+}
+
 // PutTrip creates or updates a trip.
 func (f *Fixture) PutTrip(input booking.TripInput) booking.Trip {
 	f.t.Helper()
@@ -167,8 +181,7 @@ func (f *Fixture) GetSlot(slotID string) booking.Slot {
 }
 
 // RequireErrorCode fails the test unless err is a *booking.Error with expectedCode.
-func RequireErrorCode(t testing.TB, expectedCode booking.ErrorCode, err error) {
-	t.Helper()
+func RequireErrorCode(t require.TestingT, expectedCode booking.ErrorCode, err error) {
 	var codedErr *booking.Error
 	require.ErrorAs(t, err, &codedErr)
 	require.Equal(t, expectedCode, codedErr.Code, codedErr.Message)

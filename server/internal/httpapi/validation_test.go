@@ -1,0 +1,114 @@
+package httpapi_test
+
+import (
+	"net/http"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"arribo/server/internal/booking"
+)
+
+func TestInvalidParameterIsNamed(t *testing.T) {
+	server := startServer(t)
+	trips, history := "/trips"+taxpayerQuery, "/bookings"+taxpayerQuery
+	testCases := []struct{ path, expectedMessage string }{
+		{"/trips?ctg=10100020003", "taxpayerId is required"},
+		{"/trips?taxpayerId=20-28765432-6&ctg=10100020003", "taxpayerId"},
+		{trips, "exactly one of ctg and plate"},
+		{trips + "&ctg=10100020003&plate=AB123CD", "exactly one of ctg and plate"},
+		{trips + "&ctg=1010002000", "ctg must have 11 digits"},
+		{trips + "&ctg=10100020003&ctg=10100020117", "ctg"},
+		{trips + "&plate=%C3%91%FF123", "plate"},
+		{"/trips/%C3%B1" + taxpayerQuery, "id:"},
+		{"/terminals/" + unknownID + "/slots?date=2027-02-30", "date must be a date"},
+		{history + "&from=2027-03-10&to=2027-03-09", "from must not be after to"},
+		{history + "&from=2026-03-09&to=2027-03-09", "at most 365 days"},
+		{history + "&to=0000-01-01", "to must be a date"},
+		{history + "&limit=201", "limit: number must be at most 200"},
+		{history + "&limit=ten", "limit is malformed"},
+		{history + "&limit=", "limit"},
+		{history + "&cursor=abc", "cursor must be"},
+		{"/operator/bookings", "exactly one of date and receiptNumber"},
+		{"/operator/bookings?receiptNumber=4827", "receiptNumber must have 12 digits"},
+		{"/operator/bookings?date=2027-03-09&format=xlsx", "format:"},
+	}
+	for _, testCase := range testCases {
+		t.Run(testCase.path, func(t *testing.T) {
+			refusal := server.operator.Get(testCase.path).RequireError(t, http.StatusBadRequest, "invalid_request")
+
+			assert.Contains(t, refusal.Message, testCase.expectedMessage)
+		})
+	}
+}
+
+func TestInvalidBodyFieldIsNamed(t *testing.T) {
+	server := startServer(t)
+	bookingBody := newBookingBody(booking.Trip{ID: unknownID}, booking.Slot{ID: unknownID})
+	const (
+		assign   = "POST /bookings"
+		cancel   = "POST /bookings/" + unknownID + "/cancel"
+		putTrip  = "PUT /operator/trips/10100020003"
+		putSlots = "PUT /operator/slots"
+	)
+	testCases := []struct {
+		request         string
+		body            any
+		expectedMessage string
+	}{
+		{assign, nil, "body is required"},
+		{assign, []byte(`{"tripId":`), "body is malformed"},
+		{assign, []byte(`null`), "body:"},
+		{assign, object{}, "taxpayerId"},
+		{assign, mergeFields(bookingBody, object{"slotId": "ñ"}), "slotId:"},
+		{assign, mergeFields(bookingBody, object{"positionMode": "parked"}), "positionMode:"},
+		{assign, mergeFields(bookingBody, object{"positionMode": "en_route"}), "kmRemaining is required"},
+		{assign, mergeFields(bookingBody, object{"kmRemaining": 0}), "kmRemaining: number must be at least 1"},
+		{assign, mergeFields(bookingBody, object{"kmRemaining": 3001}), "kmRemaining: number must be at most 3000"},
+		{assign, mergeFields(bookingBody, object{"kmRemaining": 2.5}), "kmRemaining:"},
+		{assign, mergeFields(bookingBody, object{"slotid": "ñ"}), `"slotid"`},
+		{cancel, mergeFields(newCancelBody(), object{"reason": "traffic"}), "reason:"},
+		{cancel, mergeFields(newCancelBody(), object{"note": nil}), "note must have at least 5"},
+		{"POST /push-subscriptions", mergeFields(newSubscriptionBody(), object{"platform": "web"}), "platform:"},
+		{"POST /push-subscriptions", mergeFields(newSubscriptionBody(), object{"expoToken": "ñ"}), "expoToken:"},
+		{putTrip, mergeFields(newTripBody(), object{"taxpayerIds": []string{}}), "taxpayerIds:"},
+		{putTrip, mergeFields(newTripBody(), object{"taxpayerIds": []string{"20287654326"}}), "taxpayerIds.0"},
+		{putTrip, mergeFields(newTripBody(), object{"product": " "}), "product"},
+		{putTrip, mergeFields(newTripBody(), object{"driverName": strings.Repeat("ñ", 81)}), "driverName must have at most 80"},
+		{putSlots, object{"slots": []object{{"date": today, "start": "14:00", "end": "16:00"}}}, "slots.0.capacity"},
+		{putSlots, newSlotsBody(object{"start": "24:00"}), "slots.0.start"},
+		{putSlots, newSlotsBody(object{"date": "2027-13-01"}), "slots.0.date"},
+		{putSlots, newSlotsBody(object{"closed": true}), `"closed"`},
+	}
+	for _, testCase := range testCases {
+		t.Run(testCase.expectedMessage, func(t *testing.T) {
+			method, path, _ := strings.Cut(testCase.request, " ")
+
+			refusal := server.operator.Send(method, path, testCase.body).RequireError(t, http.StatusBadRequest, "invalid_request")
+
+			assert.Contains(t, refusal.Message, testCase.expectedMessage)
+		})
+	}
+}
+
+func TestBodyThatIsNotDeclaredAsJSONIsRefused(t *testing.T) {
+	client := startServer(t).WithHeader("Content-Type", "application/x-www-form-urlencoded")
+
+	refusal := client.Send(http.MethodPost, "/bookings", object{}).RequireError(t, http.StatusBadRequest, "invalid_request")
+
+	assert.Equal(t, "Content-Type must be application/json", refusal.Message)
+}
+
+func TestOversizedBodyIsRefused(t *testing.T) {
+	response := startServer(t).Send(http.MethodPost, "/bookings", object{"tripId": strings.Repeat("a", 16<<10)})
+
+	response.RequireError(t, http.StatusRequestEntityTooLarge, "payload_too_large")
+}
+
+func TestWrongMethodIsAnsweredWithTheAllowedOnes(t *testing.T) {
+	response := startServer(t).Send(http.MethodDelete, "/bookings", nil)
+
+	response.RequireError(t, http.StatusMethodNotAllowed, "method_not_allowed")
+	assert.Equal(t, "GET, POST", response.Header.Get("Allow"))
+}
