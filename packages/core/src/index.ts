@@ -1,0 +1,10 @@
+export * from './apiClient';
+export { ApiError, getErrorCode, isOutcomeUnknown, type ApiErrorCode } from './apiError';
+export type * from './apiTypes';
+export * from './bookings';
+export * from './dates';
+export * from './historyRange';
+export * from './identifiers';
+export { applySlotUpdate } from './liveSlots';
+export * from './position';
+export * from './slotDays';
