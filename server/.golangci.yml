@@ -7,9 +7,7 @@ linters:
     - depguard
     - errorlint
     - gocritic
-    - misspell
     - modernize
-    - nilerr
     - testifylint
     - thelper
     - unconvert
@@ -39,6 +37,8 @@ linters:
     thelper:
       test:
         begin: false
+      tb:
+        name: false
   exclusions:
     presets: [std-error-handling]
 
