@@ -8,6 +8,7 @@ import (
 	"encoding/pem"
 	"net/http"
 	"net/http/httptest"
+	"net/url"
 	"os"
 	"path/filepath"
 	"testing"
@@ -70,7 +71,11 @@ func TestServeRefusesAnUnmigratedDatabase(t *testing.T) {
 }
 
 func TestCommandsNameAnIncompleteDatabaseURL(t *testing.T) {
-	for _, databaseURL := range []string{"", "mysql://root@127.0.0.1:3306"} {
+	serverURL, err := url.Parse(mysqltest.NewEmptyDatabase(t))
+	require.NoError(t, err)
+	serverURL.Path = ""
+
+	for _, databaseURL := range []string{"", serverURL.String()} {
 		for _, command := range []string{"serve", "migrate"} {
 			_, err := runArribo(t, databaseURL, command)
 

@@ -15,5 +15,6 @@ func TestEveryErrorCodeOfTheContractHasAStatus(t *testing.T) {
 		actualCodes = append(actualCodes, string(code))
 	}
 
-	assert.ElementsMatch(t, handler.contract.Components.Schemas["ErrorCode"].Value.Enum, actualCodes)
+	expectedCodes := handler.contract.Components.Schemas["ErrorCode"].Value.Enum
+	assert.ElementsMatch(t, expectedCodes, actualCodes)
 }

@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"cmp"
+	"encoding/json"
 	"errors"
 	"net/http"
 	"strings"
@@ -58,6 +59,8 @@ func (h *Handler) respondWithDecodingError(w http.ResponseWriter, r *http.Reques
 		inputName = parameterErr.ParamName
 	} else if headerErr, ok := errors.AsType[*openapi.TooManyValuesForParamError](err); ok {
 		inputName = headerErr.ParamName
+	} else if typeErr, ok := errors.AsType[*json.UnmarshalTypeError](err); ok {
+		inputName = typeErr.Field
 	} else if r.Pattern == importPattern {
 		WriteError(w, errFileMissing)
 		return

@@ -1,6 +1,7 @@
 package httpapi_test
 
 import (
+	"encoding/json"
 	"net/http"
 	"strings"
 	"testing"
@@ -67,6 +68,7 @@ func TestInvalidBodyFieldIsNamed(t *testing.T) {
 		{assign, mergeFields(bookingBody, object{"kmRemaining": 0}), "kmRemaining: number must be at least 1"},
 		{assign, mergeFields(bookingBody, object{"kmRemaining": 3001}), "kmRemaining: number must be at most 3000"},
 		{assign, mergeFields(bookingBody, object{"kmRemaining": 2.5}), "kmRemaining:"},
+		{assign, mergeFields(bookingBody, object{"kmRemaining": json.Number("2.0")}), "kmRemaining is malformed"},
 		{assign, mergeFields(bookingBody, object{"slotid": "ñ"}), `"slotid"`},
 		{cancel, mergeFields(newCancelBody(), object{"reason": "traffic"}), "reason:"},
 		{cancel, mergeFields(newCancelBody(), object{"note": nil}), "note must have at least 5"},

@@ -24,9 +24,11 @@ const (
 	errTooManyConnections   serverError = 1040
 	errDatabaseAccessDenied serverError = 1044
 	errAccessDenied         serverError = 1045
+	errNoDatabaseSelected   serverError = 1046
 	errUnknownDatabase      serverError = 1049
 	errServerShutdown       serverError = 1053
 	errDuplicateKey         serverError = 1062
+	errSyntax               serverError = 1064
 	errUnknownTable         serverError = 1146
 	errUnknownVariable      serverError = 1193
 	errLockWaitTimeout      serverError = 1205

@@ -40,6 +40,9 @@ func runMigrator(databaseURL string, run func(*migrate.Migrate) error) error {
 	if err != nil {
 		return err
 	}
+	if config.DBName == "" {
+		return errMalformedURL
+	}
 	connector, err := mysql.NewConnector(config)
 	if err != nil {
 		return err
@@ -77,11 +80,14 @@ func (s *Store) CheckReadiness(ctx context.Context) error {
 	switch {
 	case errors.Is(err, errUnknownTable):
 		return errNotMigrated
+	case errors.Is(err, errNoDatabaseSelected):
+		return errMalformedURL
 	case errors.Is(err, errUnknownDatabase):
 		return fmt.Errorf("the database that DATABASE_URL names does not exist: %w", err)
 	case errors.Is(err, errAccessDenied), errors.Is(err, errDatabaseAccessDenied):
 		return fmt.Errorf("the user and password of DATABASE_URL have no access to the database: %w", err)
-	case errors.Is(err, errUnknownVariable):
+	// The driver sends a parameter that it does not know, such as ssl-mode, to MySQL in a SET statement.
+	case errors.Is(err, errUnknownVariable), errors.Is(err, errSyntax):
 		return fmt.Errorf("DATABASE_URL has an unknown parameter (TLS is enabled with tls=true): %w", err)
 	case err != nil:
 		return err

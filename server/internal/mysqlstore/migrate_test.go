@@ -53,3 +53,11 @@ func TestMissingDatabaseIsNamedAsTheCause(t *testing.T) {
 
 	require.ErrorContains(t, checkReadiness(t, databaseURL), "does not exist")
 }
+
+func TestUnknownURLParameterIsNamedAsTheCause(t *testing.T) {
+	databaseURL := mysqltest.NewEmptyDatabase(t)
+
+	for _, query := range []string{"?ssl-mode=REQUIRED", "?sslmode=require_tls"} {
+		require.ErrorContains(t, checkReadiness(t, databaseURL+query), "unknown parameter")
+	}
+}

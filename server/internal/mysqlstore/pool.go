@@ -36,7 +36,7 @@ func ParseURL(databaseURL string) (*mysql.Config, error) {
 	parsed, err := url.Parse(databaseURL)
 	// The error of url.Parse quotes the password. An "@" after the host means that a password's "/", "?" or "#" was
 	// taken for the end of the host.
-	if err != nil || parsed.Scheme != "mysql" || parsed.Hostname() == "" || strings.Trim(parsed.Path, "/") == "" ||
+	if err != nil || parsed.Scheme != "mysql" || parsed.Hostname() == "" ||
 		strings.Contains(parsed.Path+parsed.RawQuery+parsed.Fragment, "@") {
 		return nil, errMalformedURL
 	}
