@@ -1,6 +1,7 @@
 package identifier
 
 import (
+	"errors"
 	"fmt"
 	"strings"
 	"unicode"
@@ -37,6 +38,10 @@ func ParseName(input string, maxLength int) (string, error) {
 	name := NormalizeName(input)
 	if name == "" {
 		return "", errEmpty
+	}
+	// A JSON decoder writes U+FFFD for each byte that is not UTF-8.
+	if strings.ContainsRune(name, utf8.RuneError) {
+		return "", errors.New("must be UTF-8 text, got a character in another encoding")
 	}
 	if length := utf8.RuneCountInString(name); length > maxLength {
 		return "", fmt.Errorf("must have at most %d characters, got %d", maxLength, length)

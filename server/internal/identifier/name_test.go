@@ -40,3 +40,8 @@ func TestParseNameRefusesABlankName(t *testing.T) {
 	_, err := identifier.ParseName(" \u200b\n", 60)
 	assert.EqualError(t, err, "must not be empty")
 }
+
+func TestParseNameRefusesACharacterLostInDecoding(t *testing.T) {
+	_, err := identifier.ParseName("Acu\ufffda", 60)
+	assert.ErrorContains(t, err, "must be UTF-8 text")
+}
