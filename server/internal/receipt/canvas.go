@@ -103,7 +103,8 @@ func (c *canvas) strokeRectangle(bounds rectangle, stroke color, lineWidth float
 
 func (c *canvas) paintRectangle(bounds rectangle, paintStyle string) {
 	right, bottom := bounds.left+bounds.width, bounds.top+bounds.height
-	c.recordError(c.pdf.Rectangle(bounds.left, bounds.top, right, bottom, paintStyle, bounds.cornerRadius, cornerPointCount))
+	err := c.pdf.Rectangle(bounds.left, bounds.top, right, bottom, paintStyle, bounds.cornerRadius, cornerPointCount)
+	c.recordError(err)
 }
 
 func (c *canvas) drawDashedLine(left, right, y float64, stroke color) {

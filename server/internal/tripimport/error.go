@@ -31,7 +31,8 @@ func newCellError(row int, column, predicate string) RowError {
 func newRowsError(rowErrors []RowError) *Error {
 	first := rowErrors[0]
 	return &Error{
-		Message: fmt.Sprintf("no trip was imported; error 1 of %d is in row %d: %s", len(rowErrors), first.Row, first.Message),
-		Rows:    rowErrors,
+		Message: fmt.Sprintf("no trip was imported; error 1 of %d is in row %d: %s",
+			len(rowErrors), first.Row, first.Message),
+		Rows: rowErrors,
 	}
 }

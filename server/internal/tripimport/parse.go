@@ -45,6 +45,9 @@ func Parse(file io.Reader, charset string) ([]Row, error) {
 	if err != nil {
 		return nil, err
 	}
+	if err := validateLineSizes(text); err != nil {
+		return nil, err
+	}
 	fileHeader, err := findHeader(text)
 	if err != nil {
 		return nil, err

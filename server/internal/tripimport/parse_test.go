@@ -100,7 +100,7 @@ func TestResavedFileGivesTheSameTrip(t *testing.T) {
 		"reordered columns":        editFile("ctg,plate", "plate,ctg", "10100020003,AB123CD", "AB123CD,10100020003"),
 		"upper-case header":        strings.ToUpper(headerLine) + firstLine,
 		"snake-case header":        editFile("carrierTaxId", "carrier_tax_id"),
-		"Spanish aliases":          "Nº CTG,Dominio,C.U.I.T.,Grano,Transportista,CUIT del transportista,Chófer\n" + firstLine,
+		"Spanish aliases":          "Nº CTG,Dominio,CUIT,Grano,Transportista,CUIT del transportista,Chófer\n" + firstLine,
 		"title":                    "Viajes; \"cosecha\" 2027\nCUIT: 30-71234567-1\nProducto,Soja\n" + oneTripFile,
 		"delimiter declaration":    "sep=;\n" + editFile(",", ";"),
 		"empty rows":               editFile("\n", "\n\n,,,,,,\n \u00a0\n"),

@@ -3,6 +3,7 @@ package tripimport
 import (
 	"encoding/csv"
 	"errors"
+	"fmt"
 	"iter"
 	"slices"
 	"strings"
@@ -10,12 +11,27 @@ import (
 	"arribo/server/internal/identifier"
 )
 
+// maxLineSize is in bytes. encoding/csv allocates about 40 bytes for each cell of a row, empty cells included.
+const maxLineSize = 64 << 10
+
 // record is one row of the file.
 type record struct {
 	rowNumber int
 	cells     []string
 	// hasBadQuote reports a row that cannot be split into cells.
 	hasBadQuote bool
+}
+
+func validateLineSizes(text string) error {
+	lineNumber := 0
+	for line := range strings.Lines(text) {
+		lineNumber++
+		if len(line) > maxLineSize {
+			return &Error{Message: fmt.Sprintf(
+				"line %d exceeds %d KB; file must be CSV with one trip on each line", lineNumber, maxLineSize>>10)}
+		}
+	}
+	return nil
 }
 
 // readRecords yields the rows of text that are not empty.
@@ -50,5 +66,5 @@ func readRecords(text string, delimiter rune) iter.Seq[record] {
 }
 
 func hasText(cell string) bool {
-	return identifier.NormalizeName(cell) != ""
+	return cell != "" && identifier.NormalizeName(cell) != ""
 }
