@@ -1,0 +1,84 @@
+import { getSlotPhase, isSlotReachable, type Instant, type Slot, type SlotOption } from '@arribo/core';
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, StyleSheet, type LayoutChangeEvent } from 'react-native';
+import Animated, { FadeIn, FadeOut, LayoutAnimationConfig, LinearTransition } from 'react-native-reanimated';
+
+import { useNow } from '../../hooks/useNow';
+import type { Query } from '../../hooks/useQuery';
+import { useFormatters } from '../../i18n/useFormatters';
+import { DashedLine } from '../../ui/DashedLine';
+import { Icon } from '../../ui/Icon';
+import { TruckIcon } from '../../ui/icons';
+import { Row } from '../../ui/Row';
+import { ScrollContent, type ScrollContentRef } from '../../ui/ScrollContent';
+import { Text } from '../../ui/Text';
+import { SlotRow } from './SlotRow';
+
+// Keeps part of the last unreachable row in view, to show that the list continues upwards.
+const SCROLL_MARGIN = 40;
+
+interface DaySlotListProps {
+  options: SlotOption[];
+  earliestReachableTime: Instant;
+  timeZone: string;
+  query: Query;
+  header: ReactNode;
+  onSelect(slot: Slot): void;
+}
+
+export function DaySlotList({ options, earliestReachableTime, timeZone, query, header, onSelect }: DaySlotListProps) {
+  const { t } = useTranslation();
+  const { formatInstant } = useFormatters();
+  const now = useNow();
+  const scrollRef = useRef<ScrollContentRef>(null);
+  const hasScrolledRef = useRef(false);
+  const earlyOptions = options.filter(({ slot }) => !isSlotReachable(slot, earliestReachableTime));
+  const reachableOptions = options.slice(earlyOptions.length);
+  const firstBookableOption = options.find(({ availability }) => availability === 'bookable');
+
+  function scrollToDivider(event: LayoutChangeEvent) {
+    if (hasScrolledRef.current || !firstBookableOption) return;
+    hasScrolledRef.current = true;
+    scrollRef.current?.scrollTo({ y: event.nativeEvent.layout.y - SCROLL_MARGIN, animated: false });
+  }
+
+  function renderOption(option: SlotOption) {
+    return (
+      <Animated.View key={option.slot.id} entering={FadeIn} exiting={FadeOut} layout={LinearTransition}>
+        <SlotRow
+          option={option}
+          hasEnded={getSlotPhase(option.slot, now) === 'ended'}
+          isFirstReachable={earlyOptions.length > 0 && option === firstBookableOption}
+          onPress={() => onSelect(option.slot)}
+        />
+      </Animated.View>
+    );
+  }
+
+  return (
+    // Rows animate when a slot fills or frees up, not when the user changes day.
+    <LayoutAnimationConfig skipEntering skipExiting>
+      <ScrollContent
+        ref={scrollRef}
+        gap={8}
+        refreshControl={<RefreshControl refreshing={query.isRefreshing} onRefresh={query.pullToRefresh} />}
+      >
+        {header}
+        {earlyOptions.map(renderOption)}
+        {earlyOptions.length > 0 && (
+          <Row onLayout={scrollToDivider} style={styles.divider}>
+            <Icon icon={TruckIcon} size={16} color="link" />
+            <Text variant="badge" color="link">
+              {t('slotPicker.earliestArrival', { time: formatInstant(earliestReachableTime, now, timeZone) })}
+            </Text>
+            <DashedLine color="link" />
+          </Row>
+        )}
+        {reachableOptions.map(renderOption)}
+      </ScrollContent>
+    </LayoutAnimationConfig>
+  );
+}
+
+const styles = StyleSheet.create({ divider: { paddingVertical: 4 } });

@@ -1,0 +1,104 @@
+import { getErrorCode, isOutcomeUnknown, REQUEST_TIMEOUT_MS, type ApiErrorCode } from '@arribo/core';
+import withTimeout from 'p-timeout';
+
+import { getLanguage } from '../i18n/i18n';
+import {
+  deletionConfirmed,
+  selectSubscriptions,
+  subscriptionFailed,
+  subscriptionSaved,
+  subscriptionSwitched,
+  type AlertFailure,
+  type AlertSubscription,
+} from './alertsSlice';
+import { selectIsOnline } from './deviceSlice';
+import type { AppThunk } from './store';
+
+export const PERMISSION_FAILURES = { denied: 'permission_denied', unsupported: 'unsupported_device' } as const;
+
+/** Turns subscriptions off if permission was revoked, and turns those that waited for it back on. */
+function applyPermission(): AppThunk {
+  return async (dispatch, getState, { pushGateway }) => {
+    if (selectSubscriptions(getState()).length === 0) return;
+    const permission = await pushGateway.getPermissionStatus();
+    for (const subscription of selectSubscriptions(getState())) {
+      if (permission !== 'granted' && subscription.enabled) {
+        dispatch(subscriptionFailed(subscription, PERMISSION_FAILURES[permission]));
+      } else if (permission === 'granted' && subscription.failure === 'permission_denied') {
+        dispatch(subscriptionSwitched(subscription, true));
+      }
+    }
+  };
+}
+
+function deletePendingSubscriptions(): AppThunk {
+  return async (dispatch, getState, { api }) => {
+    for (const id of getState().alerts.pendingDeletionIds) {
+      await api.deletePushSubscription(id);
+      dispatch(deletionConfirmed(id));
+    }
+  };
+}
+
+/** Returns null for an error that a retry may resolve. */
+function getPermanentFailure(code: ApiErrorCode): AlertFailure | null {
+  if (isOutcomeUnknown(code) || code === 'rate_limited') return null;
+  return code === 'subscription_limit' ? code : 'alerts_unavailable';
+}
+
+function registerSubscription(subscription: AlertSubscription, deviceToken: string): AppThunk {
+  return async (dispatch, getState, { api, pushGateway }) => {
+    // If the user switches or removes the subscription meanwhile, the sync queued by that change takes over.
+    const isUnchanged = () => selectSubscriptions(getState()).includes(subscription);
+    if (!isUnchanged()) return;
+    try {
+      const { id: serverSubscriptionId } = await api.createPushSubscription({
+        id: subscription.id,
+        taxpayerId: subscription.taxpayerId,
+        expoToken: deviceToken,
+        platform: pushGateway.platform,
+        locale: getLanguage(),
+      });
+      if (isUnchanged()) {
+        dispatch(subscriptionSaved({ ...subscription, deviceToken, serverSubscriptionId, syncState: 'synced' }));
+      }
+    } catch (error) {
+      const failure = getPermanentFailure(getErrorCode(error));
+      if (!failure) throw error;
+      if (isUnchanged()) dispatch(subscriptionFailed(subscription, failure));
+    }
+  };
+}
+
+function registerEnabledSubscriptions(includesSynced: boolean): AppThunk {
+  return async (dispatch, getState, { pushGateway }) => {
+    const subscriptions = selectSubscriptions(getState()).filter(({ enabled }) => enabled);
+    if (subscriptions.length === 0) return;
+    // iOS answers neither with a token nor with an error while it cannot reach APNs.
+    const deviceToken = await withTimeout(pushGateway.getDeviceToken(), { milliseconds: REQUEST_TIMEOUT_MS });
+    for (const subscription of subscriptions) {
+      if (includesSynced || subscription.syncState === 'pending' || subscription.deviceToken !== deviceToken) {
+        await dispatch(registerSubscription(subscription, deviceToken));
+      }
+    }
+  };
+}
+
+/**
+ * Brings the server's subscriptions in line with the phone's. Resolves to false if the server or the push service
+ * was unreachable; the remaining work then stays pending. `includesSynced` also repeats registered subscriptions.
+ */
+export function syncAlerts({ includesSynced = false } = {}): AppThunk<Promise<boolean>> {
+  return (dispatch, getState, { alertMutex }) =>
+    alertMutex.runExclusive(async () => {
+      try {
+        await dispatch(applyPermission());
+        if (!selectIsOnline(getState())) return false;
+        await dispatch(deletePendingSubscriptions());
+        await dispatch(registerEnabledSubscriptions(includesSynced));
+        return true;
+      } catch {
+        return false;
+      }
+    });
+}

@@ -1,0 +1,9 @@
+import { Text } from './Text';
+
+export function SectionHeading({ title }: { title: string }) {
+  return (
+    <Text role="heading" variant="overline" color="textSecondary">
+      {title}
+    </Text>
+  );
+}
