@@ -52,8 +52,8 @@ const test = appTest.extend({
   strings: ({ app }, provideFixture) => provideFixture(app.strings),
 
   /** Waits for `expectedText`, or else for a loading indicator, and saves screenshots/<variant>/<file>-<test title>.png. */
-  saveScreenshot: async ({ app, page }, provideFixture, { project, file, title }) => {
-    const fileName = `${path.basename(file, '.spec.js')}-${title.replaceAll(/\W+/g, '-')}.png`;
+  saveScreenshot: async ({ app, page }, provideFixture, { project, title, titlePath: [specFileName] }) => {
+    const fileName = `${path.basename(specFileName, '.spec.js')}-${title.replaceAll(/\W+/g, '-')}.png`;
     await provideFixture(async (expectedText) => {
       if (expectedText) {
         await app.waitForText(expectedText);

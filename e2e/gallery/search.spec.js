@@ -7,10 +7,10 @@ test('first launch', async ({ strings, saveScreenshot }) => {
   await saveScreenshot(strings.search.title);
 });
 
-test('next slot and recent searches', async ({ app, terminal, bookTrip, strings, saveScreenshot }) => {
+test('next slot and recent searches', async ({ app, terminal, slots, bookTrip, strings, saveScreenshot }) => {
   await bookTrip();
   for (const plate of ['AE907TR', 'KLM482', 'AD551GH']) {
-    await terminal.createOtherTrip({ plate });
+    await terminal.createBooking(await terminal.createOtherTrip({ plate }), slots['18:00']);
     await app.openTrip({ idType: 'plate', idValue: plate });
     await app.goBack();
   }

@@ -86,6 +86,13 @@ export const en = {
     },
     nextSlot: 'Next slot',
     recent: 'Recent searches',
+    savedSlots: 'Other saved slots',
+    introduction: {
+      title: 'No account needed',
+      booking: { title: 'Book from the road', description: 'See which slots you can reach in time' },
+      receipt: { title: 'Show your receipt at the gate', description: 'It opens without signal' },
+      alerts: { title: 'Hear about each new slot', description: 'Follow a taxpayer number in Alerts' },
+    },
     savedData: 'Saved on this phone',
     clear: {
       open: 'Clear',

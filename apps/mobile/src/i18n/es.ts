@@ -88,6 +88,13 @@ export const es: typeof en = {
     },
     nextSlot: 'Próximo turno',
     recent: 'Búsquedas recientes',
+    savedSlots: 'Otros turnos guardados',
+    introduction: {
+      title: 'No necesitás cuenta',
+      booking: { title: 'Sacá turno desde la ruta', description: 'Mirá a qué franjas llegás a tiempo' },
+      receipt: { title: 'Mostrá el comprobante en portería', description: 'Abre aunque no haya señal' },
+      alerts: { title: 'Enterate de cada turno nuevo', description: 'Seguí un CUIT desde Alertas' },
+    },
     savedData: 'Guardado en el teléfono',
     clear: {
       open: 'Borrar',

@@ -33,7 +33,7 @@ export function TabNavigator() {
         tabBarActiveTintColor: colors.link,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: textVariants.tabLabel,
+        tabBarLabelStyle: [textVariants.tabLabel, { fontFamily: 'System' }],
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2, elevation: 0 },
       })}
     >

@@ -1,25 +1,14 @@
-import { getAssignedBooking, type Booking, type TripQuery } from '@arribo/core';
+import type { Booking, TripQuery } from '@arribo/core';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectSubscriptions } from './alertsSlice';
 import type { RootState } from './store';
-import { selectCachedTrips, selectRecentSearches } from './tripsSlice';
+import { selectRecentSearches } from './tripsSlice';
 
 /** The distinct numbers of the recent searches, newest first, followed by those of the alert subscriptions. */
 export const selectKnownTaxpayerIds = createSelector(
   [selectRecentSearches, selectSubscriptions],
   (searches, subscriptions) => [...new Set([...searches, ...subscriptions].map(({ taxpayerId }) => taxpayerId))],
-);
-
-/** The assigned bookings of the recent searches, soonest first. */
-export const selectRecentAssignments = createSelector([selectRecentSearches, selectCachedTrips], (searches, trips) =>
-  trips
-    .filter(({ trip }) => searches.some(({ tripId }) => tripId === trip.id))
-    .flatMap((cachedTrip) => {
-      const booking = getAssignedBooking(cachedTrip);
-      return booking ? [{ booking, taxpayerId: cachedTrip.taxpayerId }] : [];
-    })
-    .sort((first, second) => Date.parse(first.booking.slot.startsAt) - Date.parse(second.booking.slot.startsAt)),
 );
 
 /** Returns the id of the cached trip that `query` would find. */

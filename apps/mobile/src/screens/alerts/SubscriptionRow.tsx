@@ -1,12 +1,12 @@
 import { formatTaxpayerId } from '@arribo/core';
 import { useTranslation } from 'react-i18next';
-import { Switch, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import type { AlertSubscription } from '../../store/alertsSlice';
 import { IconButton } from '../../ui/IconButton';
 import { BellOffIcon, BellRingIcon, CloudOffIcon, TrashIcon } from '../../ui/icons';
 import { ListItem } from '../../ui/ListItem';
-import { useColors } from '../../ui/theme';
+import { Switch } from '../../ui/Switch';
 
 // Below this width, in units of the font scale, the icon would push the number onto two lines.
 const MIN_WIDTH_FOR_ICON = 360;
@@ -25,7 +25,6 @@ interface SubscriptionRowProps {
 
 export function SubscriptionRow({ subscription, onSwitch, onRemove }: SubscriptionRowProps) {
   const { t } = useTranslation();
-  const colors = useColors();
   const { width, fontScale } = useWindowDimensions();
   const taxpayerId = formatTaxpayerId(subscription.taxpayerId);
   const { state, icon } = getAppearance(subscription);
@@ -37,14 +36,7 @@ export function SubscriptionRow({ subscription, onSwitch, onRemove }: Subscripti
       description={t(`alerts.state.${state}`)}
       isHighlighted={subscription.enabled}
     >
-      <Switch
-        accessibilityLabel={t('alerts.switchLabel', { taxpayerId })}
-        value={subscription.enabled}
-        onValueChange={onSwitch}
-        hitSlop={{ top: 12, bottom: 12, left: 12 }}
-        trackColor={{ false: colors.inputBorder, true: colors.successFill }}
-        thumbColor={colors.onPrimary}
-      />
+      <Switch label={t('alerts.switchLabel', { taxpayerId })} value={subscription.enabled} onChange={onSwitch} />
       <IconButton variant="plain" icon={TrashIcon} label={t('alerts.remove.open', { taxpayerId })} onPress={onRemove} />
     </ListItem>
   );

@@ -1,4 +1,4 @@
-import { formatSlotTimes, getLocalDate, getSlotPhase, type TripReference } from '@arribo/core';
+import { formatSlotTimes, getLocalDate, type Booking } from '@arribo/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -6,8 +6,6 @@ import { DarkCard } from '../../components/DarkCard';
 import { PlateBadge } from '../../components/PlateBadge';
 import { useNow } from '../../hooks/useNow';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useAppSelector } from '../../store/hooks';
-import { selectRecentAssignments } from '../../store/selectors';
 import { Icon } from '../../ui/Icon';
 import { ChevronRightIcon } from '../../ui/icons';
 import { Row } from '../../ui/Row';
@@ -15,18 +13,13 @@ import { Text } from '../../ui/Text';
 import { COMPACT_FONT_SCALE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
-export function NextSlotCard({ onOpen }: { onOpen(reference: TripReference): void }) {
+export function NextSlotCard({ booking, onPress }: { booking: Booking; onPress(): void }) {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormatters();
   const now = useNow();
-  const assignments = useAppSelector(selectRecentAssignments);
-  const nextAssignment = assignments.find(({ booking }) => getSlotPhase(booking.slot, now) !== 'ended');
-  if (!nextAssignment) return null;
-
-  const { booking, taxpayerId } = nextAssignment;
   const day = formatRelativeDate(booking.slot.date, getLocalDate(now, booking.timeZone));
   return (
-    <Touchable onPress={() => onOpen({ tripId: booking.tripId, taxpayerId })}>
+    <Touchable onPress={onPress}>
       <DarkCard>
         <Text variant="overline" color="textSecondary">
           {`${t('search.nextSlot')} · ${day}`}

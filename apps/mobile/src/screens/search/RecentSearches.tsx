@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../store/hooks';
-import { selectHasCachedData } from '../../store/selectors';
 import { selectRecentSearches } from '../../store/tripsSlice';
 import { Chip } from '../../ui/Chip';
 import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
@@ -21,9 +20,7 @@ interface RecentSearchesProps {
 export function RecentSearches({ onRepeat, onClear }: RecentSearchesProps) {
   const { t } = useTranslation();
   const searches = useAppSelector(selectRecentSearches);
-  const hasCachedData = useAppSelector(selectHasCachedData);
   const [isConfirming, setIsConfirming] = useState(false);
-  if (!hasCachedData) return null;
 
   return (
     <View>

@@ -9,6 +9,7 @@ import { TaxpayerIdField } from '../../components/TaxpayerIdField';
 import type { TabScreenProps } from '../../navigation/types';
 import { selectIsOnline } from '../../store/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
+import { selectHasCachedData } from '../../store/selectors';
 import { Button } from '../../ui/Button';
 import { SearchIcon } from '../../ui/icons';
 import { Screen } from '../../ui/Screen';
@@ -16,9 +17,12 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ScrollContent, type ScrollContentRef } from '../../ui/ScrollContent';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { IdentifierField } from './IdentifierField';
+import { Introduction } from './Introduction';
 import { NextSlotCard } from './NextSlotCard';
 import { RecentSearches } from './RecentSearches';
+import { SavedSlotList } from './SavedSlotList';
 import { SearchFailureBanner } from './SearchFailureBanner';
+import { useSavedSlots, type SavedSlot } from './useSavedSlots';
 import { useSearchForm } from './useSearchForm';
 
 const ID_TYPES = ['ctg', 'plate'] as const;
@@ -26,11 +30,17 @@ const ID_TYPES = ['ctg', 'plate'] as const;
 export function SearchScreen({ navigation }: TabScreenProps<'Search'>) {
   const { t } = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
+  const hasCachedData = useAppSelector(selectHasCachedData);
+  const { nextSlot, otherSlots } = useSavedSlots();
   const scrollRef = useRef<ScrollContentRef>(null);
 
   function openTrip(reference: TripReference) {
     // The user may have moved on during a slow lookup.
     if (navigation.isFocused()) navigation.navigate('Trip', reference);
+  }
+
+  function openSavedSlot({ booking, taxpayerId }: SavedSlot) {
+    openTrip({ tripId: booking.tripId, taxpayerId });
   }
 
   const { form, idType, errorCode, isPending, selectIdType, submitSearch, repeatSearch, clearSearches } =
@@ -53,7 +63,7 @@ export function SearchScreen({ navigation }: TabScreenProps<'Search'>) {
       <ScrollContent ref={scrollRef}>
         {!isOnline && <FailureBanner failure="offline" message={t('search.offline')} />}
         {errorCode && <SearchFailureBanner errorCode={errorCode} isOnline={isOnline} onRetry={submitSearch} />}
-        <NextSlotCard onOpen={openTrip} />
+        {nextSlot && <NextSlotCard booking={nextSlot.booking} onPress={() => openSavedSlot(nextSlot)} />}
         <FormProvider {...form}>
           <TaxpayerIdField returnKeyType="next" onSubmitEditing={() => form.setFocus(idType)} />
           <SegmentedControl
@@ -64,7 +74,8 @@ export function SearchScreen({ navigation }: TabScreenProps<'Search'>) {
           <IdentifierField key={idType} idType={idType} onSubmit={submitSearch} />
         </FormProvider>
         <Button label={t('search.submit')} icon={SearchIcon} isLoading={isPending} onPress={submitSearch} />
-        <RecentSearches onRepeat={repeatSearch} onClear={clearSearches} />
+        {hasCachedData ? <RecentSearches onRepeat={repeatSearch} onClear={clearSearches} /> : <Introduction />}
+        {otherSlots.length > 0 && <SavedSlotList savedSlots={otherSlots} onOpen={openSavedSlot} />}
       </ScrollContent>
     </Screen>
   );
