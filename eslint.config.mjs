@@ -42,5 +42,7 @@ export default defineConfig(
     },
   },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
+  // Playwright requires a fixture's first parameter to be an object pattern.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
   prettierConfig,
 );

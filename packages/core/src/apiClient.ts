@@ -50,6 +50,8 @@ export function createApiClient(baseUrl: string, timeoutMs = REQUEST_TIMEOUT_MS)
     const signal = callerSignal ? AbortSignal.any([timeoutSignal, callerSignal]) : timeoutSignal;
     try {
       const response = await http.request<Body>({ ...config, signal });
+      // The service sends JSON, bytes or nothing. Text is a page from a captive portal or a proxy.
+      if (typeof response.data === 'string' && response.data !== '') throw new ApiError('network_error');
       return response.data;
     } catch (error) {
       throw isAxiosError(error) ? new ApiError(classifyAxiosError(error)) : error;
@@ -94,6 +96,6 @@ export function createApiClient(baseUrl: string, timeoutMs = REQUEST_TIMEOUT_MS)
       sendRequest<PushSubscription>({ method: 'POST', url: '/push-subscriptions', data }),
 
     deletePushSubscription: (subscriptionId: string) =>
-      sendRequest<void>({ method: 'DELETE', url: `/push-subscriptions/${subscriptionId}` }),
+      sendRequest({ method: 'DELETE', url: `/push-subscriptions/${subscriptionId}` }),
   };
 }
