@@ -56,10 +56,10 @@ class DevServer {
     await this.http.delete('/dev/faults');
   }
 
-  /** Lists the requests received since the last reset, or only those to `route`. */
+  /** Lists the app routes' requests since the last reset, or only those to `route`. */
   async listRequests(route) {
     const { data } = await this.http.get('/dev/requests');
-    return data.requests.filter((request) => !route || request.route === route);
+    return data.requests.filter((request) => (route ? request.route === route : !request.path.startsWith('/operator')));
   }
 
   async listPushSends() {

@@ -43,6 +43,7 @@ export function TripScreen({ navigation, route }: StackScreenProps<'Trip'>) {
   }
 
   const { trip, terminal, currentBooking, cachedAt } = cachedTrip;
+  const isOpen = trip.isOpen && conflict !== 'trip_closed';
 
   function openDirections() {
     systemLinks.openDirections(terminal).catch(() => navigation.setParams({ toast: 'noMapsApp' }));
@@ -62,7 +63,7 @@ export function TripScreen({ navigation, route }: StackScreenProps<'Trip'>) {
     />
   );
 
-  const footer = trip.isOpen && (
+  const footer = isOpen && (
     <TripActions
       assignedBooking={getAssignedBooking(cachedTrip)}
       isDisabled={query.failure === 'offline'}
@@ -76,7 +77,7 @@ export function TripScreen({ navigation, route }: StackScreenProps<'Trip'>) {
       <ScrollContent
         refreshControl={<RefreshControl refreshing={query.isRefreshing} onRefresh={query.pullToRefresh} />}
       >
-        {conflict && trip.isOpen && (
+        {conflict === 'booking_changed' && isOpen && (
           <FailureBanner
             failure={conflict}
             tone="warning"
@@ -87,9 +88,9 @@ export function TripScreen({ navigation, route }: StackScreenProps<'Trip'>) {
           query={query}
           cachedAt={cachedAt}
           timeZone={terminal.timeZone}
-          offlineMessage={trip.isOpen ? t('trip.offline') : undefined}
+          offlineMessage={isOpen ? t('trip.offline') : undefined}
         />
-        <CurrentSlot cachedTrip={cachedTrip} />
+        <CurrentSlot currentBooking={currentBooking} terminal={terminal} isTripOpen={isOpen} />
         {currentBooking && (
           <ReceiptLink
             booking={currentBooking}
