@@ -31,15 +31,17 @@ func (s *Service) AssignSlot(ctx context.Context, request AssignRequest) (Assign
 	if err != nil {
 		return AssignResult{}, err
 	}
-	trip, err := s.store.GetTrip(ctx, request.TripID)
-	if err != nil {
-		return AssignResult{}, err
-	}
 	attempt := assignment{AssignRequest: request, slot: slot.Slot, terminal: slot.Terminal, now: s.Now()}
 
-	// Checking without locks first answers the losers of a race for a full slot without a transaction.
-	if _, err := attempt.checkTrip(ctx, s.store, trip); err != nil {
-		return AssignResult{}, err
+	// The losers of a race for a full slot are refused without a transaction. Only a retry passes this check.
+	if !slot.IsAvailable() {
+		trip, err := s.store.GetTrip(ctx, request.TripID)
+		if err != nil {
+			return AssignResult{}, err
+		}
+		if _, err := attempt.checkTrip(ctx, s.store, trip); err != nil {
+			return AssignResult{}, err
+		}
 	}
 	var result AssignResult
 	err = s.store.WithTx(ctx, func(tx Tx) (err error) {
