@@ -1,6 +1,6 @@
+import { defineConfig, globalIgnores } from 'eslint/config';
 import expoConfig from 'eslint-config-expo/flat.js';
 import prettierConfig from 'eslint-config-prettier';
-import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import { configs as typescriptConfigs } from 'typescript-eslint';
 
@@ -37,6 +37,21 @@ export default defineConfig(
             restrictLayer('store', ['components', 'hooks', 'screens', 'ui']),
             restrictLayer('components', ['screens']),
           ],
+        },
+      ],
+    },
+  },
+  {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: [
+            ['builtin', 'external'],
+            ['parent', 'sibling'],
+          ],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],
     },

@@ -1,6 +1,5 @@
-const path = require('node:path');
-
 const { defineConfig } = require('@playwright/test');
+const path = require('node:path');
 const which = require('which');
 
 const WEB_PORT = 8091;

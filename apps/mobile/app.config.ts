@@ -1,7 +1,26 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'ar.arribo.app';
 const BRAND_COLOR = '#D62828';
+
+// Requests carry taxpayer numbers. Expo sets NODE_ENV to "production" when it bundles a release.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+if (process.env.NODE_ENV === 'production' && !apiUrl.startsWith('https://')) {
+  throw new Error(`EXPO_PUBLIC_API_URL must start with https:// in a release build, got "${apiUrl}"`);
+}
+
+/** By default Firebase registers the phone with Google at first launch, even if the user never turns alerts on. */
+const withoutFirebaseAutoInit: ConfigPlugin = (baseConfig) =>
+  withAndroidManifest(baseConfig, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    AndroidConfig.Manifest.addMetaDataItemToMainApplication(
+      application,
+      'firebase_messaging_auto_init_enabled',
+      'false',
+    );
+    return manifestConfig;
+  });
 
 const config: ExpoConfig = {
   name: 'Arribo',
@@ -62,4 +81,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withoutFirebaseAutoInit(config);

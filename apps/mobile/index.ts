@@ -5,13 +5,13 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import { App } from './src/App';
-import { parseApiUrl } from './src/services/apiUrl';
 import { createDeviceServices } from './src/services/deviceServices';
 import { createExpoPushGateway } from './src/services/expoPushGateway';
 
 void preventAutoHideAsync();
 
-const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL, { allowsHttp: __DEV__ });
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set to the address of the slot service');
 const services = { ...createDeviceServices(apiUrl), pushGateway: createExpoPushGateway() };
 
 registerRootComponent(() => createElement(App, { services }));

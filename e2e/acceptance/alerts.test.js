@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { bookTrip, phone, server, terminal, waitForNotification, waitForResponses } from '../support/appFixture';
 import { OTHER_TAXPAYER_ID } from '../support/TestTerminal';
-import { followNumber, goBack, openTab, openTrip, pressButton, toggleSwitch } from '../support/userActions';
+import { followTaxpayerId, goBack, openTab, openTrip, pressButton, toggleSwitch } from '../support/userActions';
 
 const SUBSCRIBE_ROUTE = 'POST /push-subscriptions';
 const UNSUBSCRIBE_ROUTE = 'DELETE /push-subscriptions/{id}';
@@ -23,7 +23,7 @@ test("a tap that launches the app opens the trip of a number other than the last
   const otherTrip = await terminal.createOtherTrip({ taxpayerIds: [OTHER_TAXPAYER_ID] });
   await openTrip();
   await goBack();
-  await followNumber(OTHER_TAXPAYER_ID);
+  await followTaxpayerId(OTHER_TAXPAYER_ID);
   await screen.findByText('Alerts on');
   await phone.quitApp();
   await terminal.createBooking(otherTrip, await terminal.createSlot('14:00', '16:00'));
@@ -47,7 +47,7 @@ test("one tap follows the last search's number", async () => {
 test('a server without a push relay leaves the switch off', async () => {
   await server.addFault({ route: SUBSCRIBE_ROUTE, kind: 'error', code: 'alerts_unavailable' });
 
-  await followNumber();
+  await followTaxpayerId();
 
   expect(await screen.findByText('The service is not sending alerts')).toBeOnTheScreen();
   expect(screen.getByRole('switch')).not.toBeChecked();
@@ -56,16 +56,24 @@ test('a server without a push relay leaves the switch off', async () => {
 test('an unsupported device leaves the switch off', async () => {
   phone.pushGateway.permission = 'unsupported';
 
-  await followNumber();
+  await followTaxpayerId();
 
   expect(await screen.findByText('This device cannot receive alerts')).toBeOnTheScreen();
   expect(screen.getByRole('switch')).not.toBeChecked();
 });
 
+test('a phone that cannot get a push token says so', async () => {
+  jest.spyOn(phone.pushGateway, 'getDeviceToken').mockRejectedValue(new Error('SERVICE_NOT_AVAILABLE'));
+
+  await followTaxpayerId();
+
+  expect(await screen.findByText('This phone is not registered for notifications yet')).toBeOnTheScreen();
+});
+
 describe('with permission denied', () => {
   beforeEach(async () => {
     phone.pushGateway.permission = 'denied';
-    await followNumber();
+    await followTaxpayerId();
     await screen.findByText('Notifications are turned off');
   });
 
@@ -90,7 +98,7 @@ describe('with permission denied', () => {
 describe('with the service unreachable', () => {
   beforeEach(async () => {
     await server.addFault({ route: SUBSCRIBE_ROUTE, kind: 'error', code: 'service_unavailable', count: 1 });
-    await followNumber();
+    await followTaxpayerId();
     await waitForResponses(SUBSCRIBE_ROUTE, [503]);
   });
 
@@ -115,12 +123,12 @@ describe('with the service unreachable', () => {
 
 describe('with alerts on', () => {
   beforeEach(async () => {
-    await followNumber();
+    await followTaxpayerId();
     await screen.findByText('Alerts on');
   });
 
   test('the same number cannot be added again', async () => {
-    await followNumber();
+    await followTaxpayerId();
 
     expect(await screen.findByText('You already follow this number.')).toBeOnTheScreen();
   });
@@ -129,6 +137,26 @@ describe('with alerts on', () => {
     await phone.restartApp();
 
     await waitForResponses(SUBSCRIBE_ROUTE, [200, 200]);
+  });
+
+  test('alerts come back at the launch after one at which the server had no relay', async () => {
+    await server.addFault({ route: SUBSCRIBE_ROUTE, kind: 'error', code: 'alerts_unavailable', count: 1 });
+    await phone.restartApp();
+    await openTab('Alerts');
+    await screen.findByText('Not available right now');
+
+    await phone.restartApp();
+    await openTab('Alerts');
+
+    expect(await screen.findByText('Alerts on')).toBeOnTheScreen();
+  });
+
+  test('a new token that cannot be registered leaves the subscription pending', async () => {
+    await server.addFault({ route: SUBSCRIBE_ROUTE, kind: 'disconnect' });
+
+    await act(async () => phone.pushGateway.changeToken('rotated-token'));
+
+    expect(await screen.findByText('Waiting for connection')).toBeOnTheScreen();
   });
 
   test('switching off while offline deletes the subscription on reconnection', async () => {

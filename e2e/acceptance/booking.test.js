@@ -166,6 +166,15 @@ describe('changing and cancelling', () => {
     expect(await screen.findByText('Assigned')).toBeOnTheScreen();
   });
 
+  test('going back is ignored while the cancellation is being sent', async () => {
+    await server.suspendRoute('POST /bookings/{id}/cancel');
+    await cancelSlot();
+
+    await goBack();
+
+    expect(screen.getByText('Why are you cancelling?')).toBeOnTheScreen();
+  });
+
   test('Retry after a lost response shows the cancellation', async () => {
     await server.addFault({ route: 'POST /bookings/{id}/cancel', kind: 'lost_response', count: 1 });
     await cancelSlot();

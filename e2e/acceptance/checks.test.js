@@ -6,7 +6,7 @@ import {
   cancelSlot,
   fillField,
   findButton,
-  followNumber,
+  followTaxpayerId,
   goBack,
   openHistory,
   openSlotPicker,
@@ -168,7 +168,7 @@ test('11. Receipt', async () => {
 });
 
 test('12. Alert', async () => {
-  await followNumber();
+  await followTaxpayerId();
   await screen.findByText('Alerts on');
 
   await bookTrip();

@@ -6,7 +6,7 @@ import { fillField, findButton, openHistory, openTab, pressButton } from '../sup
 
 const HISTORY_ROUTE = 'GET /bookings';
 
-async function changeNumber(taxpayerId) {
+async function changeTaxpayerId(taxpayerId) {
   await pressButton(/Change taxpayer number|Enter a taxpayer number/);
   await fillField('Taxpayer number (CUIT)', taxpayerId);
   await pressButton('Show bookings');
@@ -20,7 +20,7 @@ beforeEach(async () => {
 test('without a search, History asks for a number', async () => {
   await openTab('History');
 
-  await changeNumber(TAXPAYER_ID);
+  await changeTaxpayerId(TAXPAYER_ID);
 
   expect(await findButton('14:00–16:00')).toHaveTextContent(/Tue 9 Mar.*Assigned.*AB 123 CD.*Terminal Río Claro/);
 });
@@ -28,14 +28,14 @@ test('without a search, History asks for a number', async () => {
 test('a number without bookings shows the empty state', async () => {
   await openTab('History');
 
-  await changeNumber(OTHER_TAXPAYER_ID);
+  await changeTaxpayerId(OTHER_TAXPAYER_ID);
 
   expect(await screen.findByText('No bookings in this period.')).toBeOnTheScreen();
 });
 
 test('a row opens its receipt, which opens the trip', async () => {
   await openTab('History');
-  await changeNumber(TAXPAYER_ID);
+  await changeTaxpayerId(TAXPAYER_ID);
 
   await pressButton('14:00–16:00');
   await pressButton('Trip');
@@ -133,7 +133,7 @@ describe('with a saved list', () => {
   test('it is never shown for another number', async () => {
     await phone.setOnline(false);
 
-    await changeNumber(OTHER_TAXPAYER_ID);
+    await changeTaxpayerId(OTHER_TAXPAYER_ID);
 
     expect(await screen.findByText(/No history is saved for this number/)).toBeOnTheScreen();
     expect(screen.queryByText('14:00–16:00')).not.toBeOnTheScreen();

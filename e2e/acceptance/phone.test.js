@@ -6,7 +6,7 @@ import { AccessibilityInfo } from 'react-native';
 import { bookTrip, phone, server, terminal, waitForNotification, waitForResponses } from '../support/appFixture';
 import {
   bookSlot,
-  followNumber,
+  followTaxpayerId,
   openSlotPicker,
   openTrip,
   pressButton,
@@ -105,7 +105,7 @@ describe('haptics', () => {
 
 describe('a phone set to Spanish', () => {
   beforeEach(async () => {
-    await followNumber();
+    await followTaxpayerId();
     await screen.findByText('Alerts on');
     phone.languageCode = 'es';
     await phone.restartApp();

@@ -54,6 +54,14 @@ describe('with a saved receipt', () => {
     expect(await server.listRequests(RECEIPT_ROUTE)).toHaveLength(1);
   });
 
+  test('it is labelled as unchecked until the server answers', async () => {
+    await server.suspendRoute('GET /bookings/{id}');
+
+    await pressButton('Receipt');
+
+    expect(await screen.findByText('Saved copy. Checking for changes…')).toBeOnTheScreen();
+  });
+
   test('a missing file is downloaded again', async () => {
     phone.files.clear();
 

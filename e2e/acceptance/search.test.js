@@ -96,6 +96,25 @@ describe('with two assigned trips', () => {
     expect(await findButton('Next slot · today')).toHaveTextContent(/14:00–16:00/);
   });
 
+  test('the next slot follows a change made elsewhere', async () => {
+    await phone.quitApp();
+    await bookTrip('16:00', '18:00');
+
+    await phone.launchApp();
+
+    expect(await findButton('16:00–18:00')).toHaveTextContent(/Next slot/);
+  });
+
+  test('a saved slot that is no longer fresh shows its age', async () => {
+    await server.setClock('2027-03-09T09:00:00-03:00');
+
+    await phone.restartApp();
+
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: '18:00–20:00' })).toHaveTextContent(/Last updated 08:00/),
+    );
+  });
+
   test('the later one opens from the saved slots', async () => {
     await pressButton('18:00–20:00');
 

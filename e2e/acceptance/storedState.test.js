@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import storedStateV1 from './storedStateV1.json';
 import { phone } from '../support/appFixture';
 import { findButton, isPreviewing, openTab, pressButton } from '../support/userActions';
 // What released phones hold. Never edit this file: add a migration that reads it.
-import storedStateV1 from './storedStateV1.json';
 
 const savedPdf = Buffer.from('%PDF-1.7 saved by version 1');
 

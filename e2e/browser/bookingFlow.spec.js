@@ -23,7 +23,7 @@ test('the sample trip can be booked, changed and cancelled', async ({ app }) => 
 
 test('a booking shows its alert, which opens the trip', async ({ app }) => {
   await app.openTab('Alerts');
-  await app.followNumber();
+  await app.followTaxpayerId();
   await app.waitForText('Alerts on');
   await app.openTab('Search');
   await app.openSlotPicker('240');

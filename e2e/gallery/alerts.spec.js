@@ -1,5 +1,5 @@
-const { OTHER_TAXPAYER_ID, TAXPAYER_ID } = require('../support/TestTerminal');
 const { test } = require('./gallery');
+const { OTHER_TAXPAYER_ID, TAXPAYER_ID } = require('../support/TestTerminal');
 
 async function setPermission(page, permission) {
   await page.evaluate((value) => (globalThis.arribo.pushGateway.permission = value), permission);
@@ -21,55 +21,55 @@ test('add sheet', async ({ app, strings, saveScreenshot }) => {
 });
 
 test('invalid number', async ({ app, strings, saveScreenshot }) => {
-  await app.followNumber('20-12345678-0');
+  await app.followTaxpayerId('20-12345678-0');
   await saveScreenshot(strings.taxpayerId.invalid);
 });
 
 test('permission denied', async ({ app, page, strings, saveScreenshot }) => {
   await setPermission(page, 'denied');
-  await app.followNumber();
+  await app.followTaxpayerId();
   await saveScreenshot(strings.alerts.openSettings);
 });
 
 test('unsupported device', async ({ app, page, strings, saveScreenshot }) => {
   await setPermission(page, 'unsupported');
-  await app.followNumber();
+  await app.followTaxpayerId();
   await saveScreenshot(strings.alerts.state.unsupported_device);
 });
 
 test('unavailable on the server', async ({ app, server, strings, saveScreenshot }) => {
   await server.addFault({ route: 'POST /push-subscriptions', kind: 'error', code: 'alerts_unavailable' });
-  await app.followNumber();
+  await app.followTaxpayerId();
   await saveScreenshot(strings.alerts.state.alerts_unavailable);
 });
 
 test('offline', async ({ app, strings, saveScreenshot }) => {
   await app.goOffline();
-  await app.followNumber();
+  await app.followTaxpayerId();
   await saveScreenshot(strings.alerts.state.pending);
 });
 
 test('tap for a removed number', async ({ page, strings, saveScreenshot }) => {
   await page.evaluate(() => globalThis.arribo.pushGateway.openNotification({ bookingId: 'a', subscriptionId: 'b' }));
-  await saveScreenshot(strings.alerts.removedNumber.title);
+  await saveScreenshot(strings.alerts.removedTaxpayerId.title);
 });
 
 test.describe('following a number', () => {
   test.beforeEach(async ({ app, strings }) => {
-    await app.followNumber();
+    await app.followTaxpayerId();
     await app.waitForText(strings.alerts.state.on);
   });
 
   test('list', async ({ app, page, server, strings, saveScreenshot }) => {
     await server.addFault({ route: 'POST /push-subscriptions', kind: 'disconnect' });
-    await app.followNumber(OTHER_TAXPAYER_ID);
-    await app.followNumber('20-12345678-6');
+    await app.followTaxpayerId(OTHER_TAXPAYER_ID);
+    await app.followTaxpayerId('20-12345678-6');
     await page.getByRole('switch', { name: /20-12345678-6/ }).click();
     await saveScreenshot(strings.alerts.state.off);
   });
 
   test('duplicate number', async ({ app, strings, saveScreenshot }) => {
-    await app.followNumber();
+    await app.followTaxpayerId();
     await saveScreenshot(strings.alerts.follow.duplicate);
   });
 

@@ -10,7 +10,7 @@ defineRequestStates('GET /bookings', openHistory);
 
 test('no number yet', async ({ app, strings, saveScreenshot }) => {
   await app.openTab('History');
-  await saveScreenshot(strings.history.noNumber.title);
+  await saveScreenshot(strings.history.noTaxpayerId.title);
 });
 
 test('empty', async ({ app, strings, saveScreenshot }) => {
@@ -61,7 +61,7 @@ test.describe('with bookings', () => {
 
   test('changing the number', async ({ app, strings, saveScreenshot }) => {
     await app.pressButton(/20-28765432-5/);
-    await saveScreenshot(strings.history.numberSheetTitle);
+    await saveScreenshot(strings.history.taxpayerIdSheetTitle);
   });
 
   test('range sheet', async ({ app, strings, saveScreenshot }) => {

@@ -1,5 +1,5 @@
-const { OTHER_TAXPAYER_ID } = require('../support/TestTerminal');
 const { defineRequestStates, test } = require('./gallery');
+const { OTHER_TAXPAYER_ID } = require('../support/TestTerminal');
 
 defineRequestStates('GET /trips', (app) => app.submitSearch());
 

@@ -83,7 +83,7 @@ class AppPage {
     await this.pressText(this.strings.receipt.title);
   }
 
-  async followNumber(taxpayerId = TAXPAYER_ID) {
+  async followTaxpayerId(taxpayerId = TAXPAYER_ID) {
     await this.pressButton(this.strings.alerts.add);
     await this.fillField(this.strings.taxpayerId.label, taxpayerId);
     await this.pressButton(this.strings.alerts.follow.submit);

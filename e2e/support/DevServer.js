@@ -1,9 +1,8 @@
+const axios = require('axios');
 const { spawn } = require('node:child_process');
 const { once } = require('node:events');
 const path = require('node:path');
 const { createInterface } = require('node:readline');
-
-const axios = require('axios');
 
 const SERVER_BINARY_PATH = path.join(__dirname, '../.build/dev-server');
 

@@ -47,7 +47,8 @@ export async function submitSearch({ taxpayerId = TAXPAYER_ID, ctg = CTG, plate 
   await fillField('Taxpayer number (CUIT)', taxpayerId);
   await selectOption(plate ? 'Plate' : 'Traceability code');
   await fillField(plate ? 'Plate' : 'Traceability code (CTG)', plate ?? ctg);
-  await pressButton('Search');
+  // On iOS the Search tab is also a button with this text.
+  await pressElement(await screen.findByLabelText('Search'));
 }
 
 async function waitForTripRefresh() {
@@ -92,7 +93,7 @@ export async function openHistory() {
   await openTab('History');
 }
 
-export async function followNumber(taxpayerId = TAXPAYER_ID) {
+export async function followTaxpayerId(taxpayerId = TAXPAYER_ID) {
   await openTab('Alerts');
   await pressButton('Add');
   await fillField('Taxpayer number (CUIT)', taxpayerId);

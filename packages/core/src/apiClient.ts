@@ -50,8 +50,8 @@ export function createApiClient(baseUrl: string, timeoutMs = REQUEST_TIMEOUT_MS)
     const signal = callerSignal ? AbortSignal.any([timeoutSignal, callerSignal]) : timeoutSignal;
     try {
       const response = await http.request<Body>({ ...config, signal });
-      // The service sends JSON, bytes or nothing. Text is a page from a captive portal or a proxy.
-      if (typeof response.data === 'string' && response.data !== '') throw new ApiError('network_error');
+      // The service never sends HTML: this is a page from a captive portal or a proxy.
+      if (String(response.headers['content-type']).startsWith('text/html')) throw new ApiError('network_error');
       return response.data;
     } catch (error) {
       throw isAxiosError(error) ? new ApiError(classifyAxiosError(error)) : error;

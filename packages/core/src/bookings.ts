@@ -3,11 +3,11 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { Booking, Slot, TripDetails } from './apiTypes';
 import type { Instant } from './dates';
 
-export const CANCELLATION_CUTOFF_MINUTES = 60;
+const CANCELLATION_CUTOFF_MINUTES = 60;
 export const MIN_CANCEL_NOTE_LENGTH = 5;
 export const MAX_CANCEL_NOTE_LENGTH = 200;
 
-export type SlotPhase = 'upcoming' | 'inside_cutoff' | 'in_progress' | 'ended';
+type SlotPhase = 'upcoming' | 'inside_cutoff' | 'in_progress' | 'ended';
 
 /** Returns the last instant at which a booking of `slot` can be cancelled. */
 export function getCancellationCutoff(slot: Slot): Instant {

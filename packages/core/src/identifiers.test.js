@@ -1,5 +1,5 @@
-import cases from '../../../server/testdata/identifiers.json';
 import { formatPlate, formatTaxpayerId, parseCtg, parsePlate, parseTaxpayerId } from './identifiers';
+import cases from '../../../server/testdata/identifiers.json';
 
 test.each(cases.taxpayerId)('parseTaxpayerId: $name', ({ input, expected }) => {
   expect(parseTaxpayerId(input)).toBe(expected);

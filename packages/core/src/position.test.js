@@ -1,5 +1,5 @@
-import cases from '../../../server/testdata/reachability.json';
 import { calculateEarliestReachableTime, parseKmRemaining } from './position';
+import cases from '../../../server/testdata/reachability.json';
 
 test.each(cases)(
   'calculateEarliestReachableTime: $name',

@@ -1,7 +1,7 @@
 import type { LocalDate, Slot } from './apiTypes';
 import { addLocalDays, getLocalDate, type Instant } from './dates';
 
-export const BOOKING_WINDOW_DAYS = 7;
+const BOOKING_WINDOW_DAYS = 7;
 
 export interface SlotOption {
   slot: Slot;

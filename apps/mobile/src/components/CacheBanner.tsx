@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { useNow } from '../hooks/useNow';
-import type { Query } from '../hooks/useQuery';
-import { useFormatters } from '../i18n/useFormatters';
-import { Banner } from '../ui/Banner';
-import { WifiOffIcon } from '../ui/icons';
 import { FailureBanner } from './FailureBanner';
 import { useRetryAction } from './useRetryAction';
+import { useFormatters } from '../hooks/useFormatters';
+import { useNow } from '../hooks/useNow';
+import type { Query } from '../hooks/useQuery';
+import { isCacheStale } from '../store/cacheAge';
+import { Banner } from '../ui/Banner';
+import { RotateCwIcon, WifiOffIcon } from '../ui/icons';
 
 interface CacheBannerProps {
   query: Query;
@@ -15,24 +16,21 @@ interface CacheBannerProps {
   offlineMessage?: string;
 }
 
-/** Gives the age of cached data while `query` cannot refresh it. */
+/** Gives the age of cached data that `query` has not refreshed. */
 export function CacheBanner({ query, cachedAt, timeZone, offlineMessage }: CacheBannerProps) {
   const { t } = useTranslation();
   const { formatInstant } = useFormatters();
   const now = useNow();
   const retryAction = useRetryAction(query);
-  if (!query.failure) return null;
+  const time = formatInstant(Date.parse(cachedAt), timeZone);
+  const message = t('cache.lastUpdated', { time });
 
-  const time = formatInstant(Date.parse(cachedAt), now, timeZone);
+  if (!query.failure) {
+    if (!query.isLoading || !isCacheStale(cachedAt, now)) return null;
+    return <Banner tone="neutral" icon={RotateCwIcon} title={t('common.updating')} message={message} />;
+  }
   if (query.failure === 'offline') {
     return <Banner tone="warning" icon={WifiOffIcon} title={t('cache.offline', { time })} message={offlineMessage} />;
   }
-  return (
-    <FailureBanner
-      failure={query.failure}
-      tone="warning"
-      message={t('cache.lastUpdated', { time })}
-      action={retryAction}
-    />
-  );
+  return <FailureBanner failure={query.failure} tone="warning" message={message} action={retryAction} />;
 }

@@ -1,6 +1,6 @@
+import { useFailureText } from './useFailureText';
 import type { QueryFailure } from '../hooks/useQuery';
 import { Banner, type BannerProps } from '../ui/Banner';
-import { useFailureText } from './useFailureText';
 
 interface FailureBannerProps extends Partial<Pick<BannerProps, 'tone' | 'message' | 'action'>> {
   failure: QueryFailure;

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
+import { Logo } from './Logo';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { createThemedStyles, radii, shadows } from '../ui/theme';
-import { Logo } from './Logo';
 
 /** A picture of a system notification from this app. */
 export function NotificationCard({ title, body }: { title: string; body: string }) {

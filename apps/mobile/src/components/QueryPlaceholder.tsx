@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFailureText } from './useFailureText';
 import type { Query, QueryFailure } from '../hooks/useQuery';
 import { EmptyState } from '../ui/EmptyState';
 import { RotateCwIcon } from '../ui/icons';
 import { SkeletonGroup } from '../ui/Skeleton';
 import { useAnnouncement } from '../ui/useAnnouncement';
-import { useFailureText } from './useFailureText';
 
 interface QueryPlaceholderProps {
   query: Query;

@@ -1,16 +1,15 @@
-import { formatSlotTimes, getLocalDate, type BookingStatus, type Slot, type Terminal } from '@arribo/core';
+import { formatSlotTimes, type BookingStatus, type Slot, type Terminal } from '@arribo/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { useNow } from '../hooks/useNow';
-import { useFormatters } from '../i18n/useFormatters';
+import { DarkCard } from './DarkCard';
+import { StatusBadge } from './StatusBadge';
+import { useFormatters } from '../hooks/useFormatters';
 import { Icon } from '../ui/Icon';
 import { MapPinIcon } from '../ui/icons';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { textVariants } from '../ui/theme';
-import { DarkCard } from './DarkCard';
-import { StatusBadge } from './StatusBadge';
 
 // The largest ratio of font size to window width at which the hours fit on one line.
 const MAX_FONT_SIZE_RATIO = 0.118;
@@ -25,7 +24,7 @@ interface SlotCardProps {
 export function SlotCard({ slot, terminal, status, children }: SlotCardProps) {
   const { formatDate, getRelativeDayName } = useFormatters();
   const { width } = useWindowDimensions();
-  const dayName = getRelativeDayName(slot.date, getLocalDate(useNow(), terminal.timeZone));
+  const dayName = getRelativeDayName(slot.date, terminal.timeZone);
   const fontSize = Math.min(textVariants.slotTime.fontSize, width * MAX_FONT_SIZE_RATIO);
   const isCancelled = status === 'cancelled';
 

@@ -1,11 +1,11 @@
 import { isOutcomeUnknown } from '@arribo/core';
 import { useTranslation } from 'react-i18next';
 
+import { FailureBanner } from './FailureBanner';
 import type { SubmissionState } from '../hooks/useSubmission';
 import { selectIsOnline } from '../store/deviceSlice';
 import { useAppSelector } from '../store/hooks';
 import { Button } from '../ui/Button';
-import { FailureBanner } from './FailureBanner';
 
 interface SubmitSectionProps {
   label: string;

@@ -1,12 +1,12 @@
 import { formatTaxpayerId, normalizeTaxpayerId } from '@arribo/core';
 import { FormProvider, useForm } from 'react-hook-form';
 
+import { TaxpayerIdField } from './TaxpayerIdField';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { IdCardIcon } from '../ui/icons';
 import { Row } from '../ui/Row';
-import { TaxpayerIdField } from './TaxpayerIdField';
 
 interface TaxpayerIdSheetProps {
   title: string;

@@ -22,7 +22,7 @@ export function useAlertSync() {
 
   useEffect(() => {
     if (!isForeground) return;
-    void dispatch(syncAlerts({ includesSynced: registeredLanguage.current !== language })).then((isSynced) => {
+    void dispatch(syncAlerts({ isFullSync: registeredLanguage.current !== language })).then((isSynced) => {
       if (isSynced) registeredLanguage.current = language;
     });
   }, [dispatch, isForeground, isOnline, language]);

@@ -2,10 +2,10 @@ import type { Instant } from '@arribo/core';
 import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 import { useSyncExternalStore } from 'react';
 
-import { selectClockOffsetMs } from '../store/deviceSlice';
+import { getServerTime, selectClockOffsetMs } from '../store/deviceSlice';
 import { useAppSelector } from '../store/hooks';
 
-function subscribeToSeconds(onTick: () => void) {
+function subscribeToClock(onTick: () => void) {
   const timer = setInterval(onTick, millisecondsInSecond);
   return () => clearInterval(timer);
 }
@@ -14,7 +14,7 @@ function subscribeToSeconds(onTick: () => void) {
 export function useNow(): Instant {
   const clockOffsetMs = useAppSelector(selectClockOffsetMs);
   return useSyncExternalStore(
-    subscribeToSeconds,
-    () => Math.floor((Date.now() + clockOffsetMs) / millisecondsInMinute) * millisecondsInMinute,
+    subscribeToClock,
+    () => Math.floor(getServerTime(clockOffsetMs) / millisecondsInMinute) * millisecondsInMinute,
   );
 }

@@ -1,9 +1,9 @@
 import { getErrorCode, type ApiErrorCode } from '@arribo/core';
 import { useEffect, useState } from 'react';
 
+import { useCanFetch } from './useCanFetch';
 import { selectIsOnline } from '../store/deviceSlice';
 import { useAppSelector } from '../store/hooks';
-import { useCanFetch } from './useCanFetch';
 
 export type QueryFailure = ApiErrorCode | 'offline';
 

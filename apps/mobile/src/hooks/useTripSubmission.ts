@@ -2,11 +2,11 @@ import type { ApiErrorCode, TripReference } from '@arribo/core';
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
+import { useSubmission } from './useSubmission';
 import type { RootStackParamList, TripParams } from '../navigation/types';
 import { useAppDispatch } from '../store/hooks';
 import type { AppThunk } from '../store/store';
 import { playErrorHaptic, playSuccessHaptic } from '../ui/haptics';
-import { useSubmission } from './useSubmission';
 
 interface TripSubmissionOptions extends TripReference {
   successToast: TripParams['toast'];

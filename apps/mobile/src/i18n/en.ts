@@ -10,6 +10,7 @@ export const en = {
     updating: 'Updating…',
   },
   tabs: { Search: 'Search', History: 'History', Alerts: 'Alerts', accessibilityLabel: '{{name}} section' },
+  keyboard: { next: 'Next', search: 'Search', done: 'Done' },
   dates: { today: 'today', tomorrow: 'tomorrow', yesterday: 'yesterday' },
   status: { assigned: 'Assigned', cancelled: 'Cancelled', replaced: 'Replaced', completed: 'Completed' },
   taxpayerId: {
@@ -19,6 +20,7 @@ export const en = {
   },
   cache: {
     offline: 'Offline – last updated {{time}}',
+    age: 'Last updated {{time}}',
     lastUpdated: 'Showing what was saved. Last updated {{time}}.',
   },
   errors: {
@@ -208,17 +210,17 @@ export const en = {
     lateHint: { title: 'The time to cancel has passed', message: 'You can still move to another slot.' },
     submit: 'Confirm cancellation',
     discard: {
-      title: 'Leave without cancelling?',
-      message: 'You keep your slot, and what you wrote is discarded.',
+      title: 'Leave this screen?',
+      message: 'What you wrote will be discarded.',
       confirm: 'Leave',
     },
   },
   history: {
     title: 'History',
-    changeNumber: 'Change taxpayer number, now {{taxpayerId}}',
-    numberSheetTitle: 'Whose bookings?',
+    changeTaxpayerId: 'Change taxpayer number, now {{taxpayerId}}',
+    taxpayerIdSheetTitle: 'Whose bookings?',
     submit: 'Show bookings',
-    noNumber: {
+    noTaxpayerId: {
       title: 'See your bookings',
       message: 'Every booking made with a taxpayer number, with its receipt.',
       action: 'Enter a taxpayer number',
@@ -247,6 +249,7 @@ export const en = {
     number: 'No. {{receiptNumber}}',
     share: 'Download / Share',
     saved: 'Saved on this phone. Opens without signal.',
+    checking: 'Saved copy. Checking for changes…',
     cachedCopy: 'Saved copy – downloaded {{time}}',
     notChecked: 'Could not check it for changes.',
     timeout: 'The receipt did not arrive in time.',
@@ -297,15 +300,19 @@ export const en = {
       },
       alerts_unavailable: {
         title: 'The service is not sending alerts',
-        message: 'Bookings work as usual. Turn the switch on again later.',
+        message: 'Bookings work as usual. Arribo tries again each time it starts.',
       },
       subscription_limit: {
         title: 'Too many alerts',
         message: 'Remove a number here, or turn it off on another phone.',
       },
     },
+    tokenError: {
+      title: 'This phone is not registered for notifications yet',
+      message: 'That needs signal and, on Android, Google Play services. Arribo keeps trying.',
+    },
     openSettings: 'Open settings',
-    removedNumber: {
+    removedTaxpayerId: {
       title: 'That alert was for a number you no longer follow',
       message: 'Search for the trip to see its slot.',
     },

@@ -12,6 +12,7 @@ export const es: typeof en = {
     updating: 'Actualizando…',
   },
   tabs: { Search: 'Buscar', History: 'Historial', Alerts: 'Alertas', accessibilityLabel: 'Sección {{name}}' },
+  keyboard: { next: 'Siguiente', search: 'Buscar', done: 'Listo' },
   dates: { today: 'hoy', tomorrow: 'mañana', yesterday: 'ayer' },
   status: { assigned: 'Asignado', cancelled: 'Cancelado', replaced: 'Reemplazado', completed: 'Completado' },
   taxpayerId: {
@@ -21,6 +22,7 @@ export const es: typeof en = {
   },
   cache: {
     offline: 'Sin conexión – actualizado {{time}}',
+    age: 'Actualizado: {{time}}',
     lastUpdated: 'Estás viendo lo guardado. Última actualización: {{time}}.',
   },
   errors: {
@@ -210,17 +212,17 @@ export const es: typeof en = {
     lateHint: { title: 'Ya pasó el plazo para cancelar', message: 'Todavía podés pasarte a otra franja.' },
     submit: 'Confirmar cancelación',
     discard: {
-      title: '¿Salir sin cancelar?',
-      message: 'Conservás el turno y se descarta lo que escribiste.',
+      title: '¿Salir de esta pantalla?',
+      message: 'Se va a descartar lo que escribiste.',
       confirm: 'Salir',
     },
   },
   history: {
     title: 'Historial',
-    changeNumber: 'Cambiar el CUIT, ahora {{taxpayerId}}',
-    numberSheetTitle: '¿De qué CUIT?',
+    changeTaxpayerId: 'Cambiar el CUIT, ahora {{taxpayerId}}',
+    taxpayerIdSheetTitle: '¿De qué CUIT?',
     submit: 'Ver turnos',
-    noNumber: {
+    noTaxpayerId: {
       title: 'Mirá tus turnos',
       message: 'Todos los turnos sacados con un CUIT, con su comprobante.',
       action: 'Ingresar un CUIT',
@@ -253,6 +255,7 @@ export const es: typeof en = {
     number: 'N.º {{receiptNumber}}',
     share: 'Descargar / Compartir',
     saved: 'Guardado en el teléfono. Abre sin señal.',
+    checking: 'Copia guardada. Verificando si cambió…',
     cachedCopy: 'Copia guardada – {{time}}',
     notChecked: 'No pudimos verificar si cambió.',
     timeout: 'El comprobante no llegó a tiempo.',
@@ -309,15 +312,19 @@ export const es: typeof en = {
       },
       alerts_unavailable: {
         title: 'El servicio no está enviando alertas',
-        message: 'Los turnos funcionan como siempre. Volvé a activarlas más tarde.',
+        message: 'Los turnos funcionan como siempre. Arribo reintenta cada vez que se abre.',
       },
       subscription_limit: {
         title: 'Demasiadas alertas',
         message: 'Quitá un CUIT de acá o desactivalo en otro teléfono.',
       },
     },
+    tokenError: {
+      title: 'Este teléfono todavía no puede recibir notificaciones',
+      message: 'Hace falta señal y, en Android, los servicios de Google Play. Arribo sigue intentando.',
+    },
     openSettings: 'Abrir configuración',
-    removedNumber: {
+    removedTaxpayerId: {
       title: 'Esa alerta era de un CUIT que ya no seguís',
       message: 'Buscá el viaje para ver su turno.',
     },

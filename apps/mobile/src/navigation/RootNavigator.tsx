@@ -9,6 +9,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useState } from 'react';
 
+import { TabNavigator } from './TabNavigator';
+import type { RootStackParamList } from './types';
+import { useAlertNavigation } from './useAlertNavigation';
 import { useAlertSync } from '../hooks/useAlertSync';
 import { useDeviceState } from '../hooks/useDeviceState';
 import { CancelScreen } from '../screens/cancel/CancelScreen';
@@ -17,9 +20,6 @@ import { ReceiptScreen } from '../screens/receipt/ReceiptScreen';
 import { SlotPickerScreen } from '../screens/slotPicker/SlotPickerScreen';
 import { TripScreen } from '../screens/trip/TripScreen';
 import { palettes, useThemeName, type Colors } from '../ui/theme';
-import { TabNavigator } from './TabNavigator';
-import type { RootStackParamList } from './types';
-import { useAlertNavigation } from './useAlertNavigation';
 
 function createNavigationTheme(base: Theme, { background, border, link, textPrimary }: Colors): Theme {
   return {

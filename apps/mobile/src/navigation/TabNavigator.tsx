@@ -2,13 +2,13 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { TabParamList } from './types';
 import { AlertsScreen } from '../screens/alerts/AlertsScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { Icon } from '../ui/Icon';
 import { BellIcon, HistoryIcon, SearchIcon } from '../ui/icons';
 import { textVariants, useColors } from '../ui/theme';
-import type { TabParamList } from './types';
 
 const TAB_ICONS = { Search: SearchIcon, History: HistoryIcon, Alerts: BellIcon };
 const TAB_BAR_HEIGHT = 60;

@@ -1,6 +1,6 @@
+import type { RootStackParamList } from './types';
 import type { NotificationData } from '../services/types';
 import type { AlertSubscription } from '../store/alertsSlice';
-import type { RootStackParamList } from './types';
 
 type AlertRoute =
   { name: 'Tabs'; params?: RootStackParamList['Tabs'] } | { name: 'Trip'; params: RootStackParamList['Trip'] };
@@ -13,7 +13,7 @@ export function getAlertRoutes(
   if (typeof bookingId !== 'string' || typeof subscriptionId !== 'string') return null;
   const subscription = subscriptions.find(({ id }) => id === subscriptionId);
   if (!subscription) {
-    return [{ name: 'Tabs', params: { screen: 'Alerts', params: { wasOpenedForRemovedNumber: true } } }];
+    return [{ name: 'Tabs', params: { screen: 'Alerts', params: { wasOpenedForRemovedTaxpayerId: true } } }];
   }
   return [{ name: 'Tabs' }, { name: 'Trip', params: { bookingId, taxpayerId: subscription.taxpayerId } }];
 }

@@ -6,7 +6,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type TabParamList = {
   Search: undefined;
   History: undefined;
-  Alerts: { wasOpenedForRemovedNumber?: boolean } | undefined;
+  Alerts: { wasOpenedForRemovedTaxpayerId?: boolean } | undefined;
 };
 
 export interface TripParams {

@@ -1,11 +1,11 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 
+import { getAlertRoutes } from './alertRoutes';
+import type { RootStackParamList } from './types';
 import { useServices } from '../services/ServicesContext';
 import { selectSubscriptions } from '../store/alertsSlice';
 import { useAppStore } from '../store/hooks';
-import { getAlertRoutes } from './alertRoutes';
-import type { RootStackParamList } from './types';
 
 /** Opens the screen of each tapped alert. It subscribes once `isReady`, so a tap that launched the app is not lost. */
 export function useAlertNavigation(navigation: NavigationContainerRef<RootStackParamList>, isReady: boolean) {

@@ -1,12 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
 import * as Device from 'expo-device';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { createExpoPushGateway } from './expoPushGateway';
 
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
 jest.mock('expo-device', () => ({ __esModule: true, isDevice: true }));
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
   addNotificationResponseReceivedListener: jest.fn(),
   addPushTokenListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
@@ -22,7 +27,8 @@ const response = { notification: { request: { identifier: 'notification', conten
 
 let gateway;
 
-beforeEach(() => {
+beforeEach(async () => {
+  await AsyncStorage.clear();
   jest.clearAllMocks();
   jest.replaceProperty(Device, 'isDevice', true);
   gateway = createExpoPushGateway();
@@ -57,7 +63,7 @@ test('a simulator is unsupported', async () => {
   expect(await gateway.requestPermission()).toBe('unsupported');
 });
 
-test('the tap that launched the app is reported once', () => {
+test('the tap that launched the app is reported once', async () => {
   const handler = jest.fn();
   Notifications.getLastNotificationResponse.mockReturnValueOnce(response);
 
@@ -65,7 +71,25 @@ test('the tap that launched the app is reported once', () => {
   const [emitResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
   emitResponse(response);
 
-  expect(handler.mock.calls).toEqual([[data]]);
+  await waitFor(() => expect(handler.mock.calls).toEqual([[data]]));
+});
+
+test('a tap that is repeated after a restart is not reported again', async () => {
+  const handler = jest.fn();
+
+  for (const launchedGateway of [gateway, createExpoPushGateway()]) {
+    launchedGateway.onNotificationOpened(handler);
+    const [emitResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+    await emitResponse(response);
+  }
+
+  expect(handler).toHaveBeenCalledTimes(1);
+});
+
+test('on Android, a blocked channel counts as denied permission', async () => {
+  Notifications.setNotificationChannelAsync.mockResolvedValueOnce({ importance: Notifications.AndroidImportance.NONE });
+
+  expect(await gateway.requestPermission()).toBe(Platform.select({ android: 'denied', ios: 'granted' }));
 });
 
 test('a repeated token is not reported as a change', () => {

@@ -1,16 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Device from 'expo-device';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { i18n } from '../i18n/i18n';
 import type { PermissionStatus, PushGateway } from './types';
+import { i18n } from '../i18n/i18n';
 
 // The server and app.config.ts name the same channel.
 const ANDROID_CHANNEL_ID = 'slots';
 
+const OPENED_NOTIFICATIONS_KEY = 'openedNotificationIds';
+const MAX_OPENED_NOTIFICATIONS = 100;
+
 async function createAndroidChannel() {
-  if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+  if (Platform.OS !== 'android') return null;
+  return Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
     name: i18n.t('alerts.channelName'),
     importance: Notifications.AndroidImportance.HIGH,
   });
@@ -19,9 +23,22 @@ async function createAndroidChannel() {
 async function resolvePermission(readPermission: () => Promise<{ granted: boolean }>): Promise<PermissionStatus> {
   if (!Device.isDevice) return 'unsupported';
   // Android 13 shows its permission prompt only once a channel exists.
-  await createAndroidChannel();
+  const channel = await createAndroidChannel();
   const { granted } = await readPermission();
-  return granted ? 'granted' : 'denied';
+  const isChannelBlocked = channel?.importance === Notifications.AndroidImportance.NONE;
+  return granted && !isChannelBlocked ? 'granted' : 'denied';
+}
+
+/** Resolves to false if `identifier` was already recorded: Android repeats the launching tap when it restores the app. */
+async function recordOpenedNotification(identifier: string): Promise<boolean> {
+  const openedIds = JSON.parse((await AsyncStorage.getItem(OPENED_NOTIFICATIONS_KEY)) ?? '[]') as string[];
+  if (openedIds.includes(identifier)) return false;
+  // Not awaited: a full disk must not keep the notification from opening.
+  void AsyncStorage.setItem(
+    OPENED_NOTIFICATIONS_KEY,
+    JSON.stringify([identifier, ...openedIds].slice(0, MAX_OPENED_NOTIFICATIONS)),
+  );
+  return true;
 }
 
 export function createExpoPushGateway(): PushGateway {
@@ -59,16 +76,16 @@ export function createExpoPushGateway(): PushGateway {
     onNotificationOpened(handler) {
       // The tap that launches the app can arrive both as the last response and through the listener.
       let lastIdentifier: string | undefined;
-      function handleResponse({ notification: { request } }: Notifications.NotificationResponse) {
+      async function handleResponse({ notification: { request } }: Notifications.NotificationResponse) {
         Notifications.clearLastNotificationResponse();
         if (request.identifier === lastIdentifier) return;
         lastIdentifier = request.identifier;
-        handler(request.content.data ?? {});
+        if (await recordOpenedNotification(request.identifier)) handler(request.content.data ?? {});
       }
 
       const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
       const launchResponse = Notifications.getLastNotificationResponse();
-      if (launchResponse) handleResponse(launchResponse);
+      if (launchResponse) void handleResponse(launchResponse);
       return () => subscription.remove();
     },
   };

@@ -1,7 +1,6 @@
 import { getErrorCode, isOutcomeUnknown, REQUEST_TIMEOUT_MS, type ApiErrorCode } from '@arribo/core';
 import withTimeout from 'p-timeout';
 
-import { getLanguage } from '../i18n/i18n';
 import {
   deletionConfirmed,
   selectSubscriptions,
@@ -11,20 +10,21 @@ import {
   type AlertFailure,
   type AlertSubscription,
 } from './alertsSlice';
-import { selectIsOnline } from './deviceSlice';
+import { selectIsOnline, tokenErrorChanged } from './deviceSlice';
 import type { AppThunk } from './store';
+import { getLanguage } from '../i18n/i18n';
 
 export const PERMISSION_FAILURES = { denied: 'permission_denied', unsupported: 'unsupported_device' } as const;
 
-/** Turns subscriptions off if permission was revoked, and turns those that waited for it back on. */
-function applyPermission(): AppThunk {
+/** Without permission, turns subscriptions off. With it, retries those that failed with `retriedFailures`. */
+function applyPermission(retriedFailures: AlertFailure[]): AppThunk {
   return async (dispatch, getState, { pushGateway }) => {
     if (selectSubscriptions(getState()).length === 0) return;
     const permission = await pushGateway.getPermissionStatus();
     for (const subscription of selectSubscriptions(getState())) {
       if (permission !== 'granted' && subscription.enabled) {
         dispatch(subscriptionFailed(subscription, PERMISSION_FAILURES[permission]));
-      } else if (permission === 'granted' && subscription.failure === 'permission_denied') {
+      } else if (permission === 'granted' && subscription.failure && retriedFailures.includes(subscription.failure)) {
         dispatch(subscriptionSwitched(subscription, true));
       }
     }
@@ -70,14 +70,31 @@ function registerSubscription(subscription: AlertSubscription, deviceToken: stri
   };
 }
 
-function registerEnabledSubscriptions(includesSynced: boolean): AppThunk {
+/** Resolves to the device token, and marks the subscriptions that were registered with another as pending. */
+function refreshDeviceToken(): AppThunk<Promise<string>> {
   return async (dispatch, getState, { pushGateway }) => {
-    const subscriptions = selectSubscriptions(getState()).filter(({ enabled }) => enabled);
-    if (subscriptions.length === 0) return;
-    // iOS answers neither with a token nor with an error while it cannot reach APNs.
-    const deviceToken = await withTimeout(pushGateway.getDeviceToken(), { milliseconds: REQUEST_TIMEOUT_MS });
-    for (const subscription of subscriptions) {
-      if (includesSynced || subscription.syncState === 'pending' || subscription.deviceToken !== deviceToken) {
+    try {
+      // iOS answers neither with a token nor with an error while it cannot reach APNs.
+      const deviceToken = await withTimeout(pushGateway.getDeviceToken(), { milliseconds: REQUEST_TIMEOUT_MS });
+      dispatch(tokenErrorChanged(false));
+      for (const subscription of selectSubscriptions(getState())) {
+        if (subscription.enabled && subscription.deviceToken !== deviceToken)
+          dispatch(subscriptionSwitched(subscription, true));
+      }
+      return deviceToken;
+    } catch (error) {
+      dispatch(tokenErrorChanged(true));
+      throw error;
+    }
+  };
+}
+
+function registerEnabledSubscriptions(isFullSync: boolean): AppThunk {
+  return async (dispatch, getState) => {
+    if (!selectSubscriptions(getState()).some(({ enabled }) => enabled)) return;
+    const deviceToken = await dispatch(refreshDeviceToken());
+    for (const subscription of selectSubscriptions(getState())) {
+      if (subscription.enabled && (isFullSync || subscription.syncState === 'pending')) {
         await dispatch(registerSubscription(subscription, deviceToken));
       }
     }
@@ -86,16 +103,19 @@ function registerEnabledSubscriptions(includesSynced: boolean): AppThunk {
 
 /**
  * Brings the server's subscriptions in line with the phone's. Resolves to false if the server or the push service
- * was unreachable; the remaining work then stays pending. `includesSynced` also repeats registered subscriptions.
+ * was unreachable; the remaining work then stays pending. A full sync also repeats the registered subscriptions, and
+ * retries those that failed because the server was not sending alerts.
  */
-export function syncAlerts({ includesSynced = false } = {}): AppThunk<Promise<boolean>> {
+export function syncAlerts({ isFullSync = false } = {}): AppThunk<Promise<boolean>> {
   return (dispatch, getState, { alertMutex }) =>
     alertMutex.runExclusive(async () => {
       try {
-        await dispatch(applyPermission());
+        await dispatch(
+          applyPermission(isFullSync ? ['permission_denied', 'alerts_unavailable'] : ['permission_denied']),
+        );
         if (!selectIsOnline(getState())) return false;
         await dispatch(deletePendingSubscriptions());
-        await dispatch(registerEnabledSubscriptions(includesSynced));
+        await dispatch(registerEnabledSubscriptions(isFullSync));
         return true;
       } catch {
         return false;

@@ -2,7 +2,7 @@ import { getRangeParams } from '@arribo/core';
 import { shallowEqual } from 'react-redux';
 
 import { bookingsReceived } from './actions';
-import { selectClockOffsetMs, serverTimeReceived } from './deviceSlice';
+import { getServerTime, selectClockOffsetMs, serverTimeReceived } from './deviceSlice';
 import { firstPageReceived, nextPageReceived, selectHistoryList, type HistoryQuery } from './historySlice';
 import type { AppThunk, RootState } from './store';
 
@@ -15,7 +15,7 @@ export function refreshHistory(query: HistoryQuery, signal?: AbortSignal): AppTh
     const list = selectHistoryList(getState());
     const shownRowCount = list && shallowEqual(list.range, query.range) ? list.bookings.length : 0;
     const limit = Math.min(Math.max(shownRowCount, DEFAULT_PAGE_SIZE), MAX_PAGE_SIZE);
-    const rangeParams = getRangeParams(query.range, Date.now() + selectClockOffsetMs(getState()));
+    const rangeParams = getRangeParams(query.range, getServerTime(selectClockOffsetMs(getState())));
 
     const page = await api.listBookings({ taxpayerId: query.taxpayerId, ...rangeParams, limit }, signal);
     dispatch(serverTimeReceived(page.serverTime));
@@ -36,7 +36,7 @@ export function loadNextHistoryPage(): AppThunk {
     if (!params) return;
     const page = await api.listBookings(params);
     const hasListChanged = !shallowEqual(params, selectNextPageParams(getState()));
-    if (hasListChanged) return;
+    if (hasListChanged) return dispatch(loadNextHistoryPage());
     dispatch(nextPageReceived(page));
     dispatch(bookingsReceived(page.bookings));
   };

@@ -1,11 +1,12 @@
 import type { Booking } from '@arribo/core';
 import { fromByteArray } from 'base64-js';
 
-import { getLanguage } from '../i18n/i18n';
 import { evictOldReceipts } from './cacheThunks';
+import { getServerTime, selectClockOffsetMs } from './deviceSlice';
 import { isReceiptOutdated, receiptSaved, selectReceiptFile, type ReceiptVersion } from './receiptsSlice';
 import { selectCachedBooking } from './selectors';
 import type { AppThunk } from './store';
+import { getLanguage } from '../i18n/i18n';
 
 export interface ReceiptPdf {
   base64: string;
@@ -32,7 +33,7 @@ function downloadReceipt(booking: Booking, taxpayerId: string): AppThunk<Promise
     const language = getLanguage();
     const bytes = await api.downloadReceipt({ bookingId, taxpayerId }, language);
     const version = { status: booking.status, updatedAt: booking.updatedAt };
-    const downloadedAt = new Date(Date.now() + getState().device.clockOffsetMs).toISOString();
+    const downloadedAt = new Date(getServerTime(selectClockOffsetMs(getState()))).toISOString();
     const pdf = { base64: fromByteArray(bytes), version, downloadedAt };
 
     const localPath = `receipts/receipt-${booking.receiptNumber}.pdf`;

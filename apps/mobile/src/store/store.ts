@@ -2,7 +2,6 @@ import { combineReducers, configureStore, type ThunkAction, type UnknownAction }
 import { Mutex } from 'async-mutex';
 import { persistStore, type WebStorage } from 'redux-persist';
 
-import type { AppServices } from '../services/types';
 import { alertsSlice } from './alertsSlice';
 import { deviceSlice } from './deviceSlice';
 import { historySlice } from './historySlice';
@@ -10,6 +9,7 @@ import { bookingListTransform, persistSlice } from './persistence';
 import { receiptsSlice } from './receiptsSlice';
 import type { ReceiptPdf } from './receiptThunks';
 import { tripsSlice } from './tripsSlice';
+import type { AppServices } from '../services/types';
 
 interface ThunkDependencies extends AppServices {
   /** Keeps subscription requests in the order of the user's changes. */

@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import type { LucideIcon } from './icons';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
-import { radii, useColors, type Tone } from './theme';
+import { COMPACT_FONT_SCALE, radii, useColors, type Tone } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 
 export interface BannerProps {
@@ -19,17 +19,17 @@ export function Banner({ tone, icon, title, message, action }: BannerProps) {
   const colors = useColors();
   const isHint = tone === 'neutral';
   const titleColor = isHint ? 'textPrimary' : tone;
-  useAnnouncement(isHint ? undefined : title);
+  useAnnouncement(isHint ? undefined : [title, message].filter(Boolean).join('. '));
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[`${tone}Surface`] }]}>
       <Icon icon={icon} color={titleColor} />
       <View style={styles.content}>
-        <Text variant="bodyStrong" color={titleColor}>
+        <Text variant="bodyStrong" color={titleColor} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {title}
         </Text>
         {message !== undefined && (
-          <Text variant="caption" color={tone}>
+          <Text variant="caption" color={tone} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {message}
           </Text>
         )}

@@ -8,7 +8,7 @@ import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from './Text';
@@ -30,6 +30,7 @@ export function BottomSheet({ title, onClose, isLocked = false, children }: Bott
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ height }) => height);
 
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (
@@ -51,28 +52,26 @@ export function BottomSheet({ title, onClose, isLocked = false, children }: Bott
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={requestClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill} onAccessibilityEscape={requestClose}>
-        <GestureHandlerRootView style={styles.fill}>
-          <Sheet
-            accessible={false}
-            topInset={insets.top + 8}
-            enablePanDownToClose={!isLocked}
-            onClose={onClose}
-            backdropComponent={renderBackdrop}
-            backgroundComponent={SheetBackground}
-            handleComponent={SheetHandle}
-          >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View style={[styles.content, { paddingBottom: insets.bottom + 12 }]}>
-                <Text role="heading" variant="stackTitle">
-                  {title}
-                </Text>
-                {children}
-              </View>
-            </BottomSheetScrollView>
-          </Sheet>
-        </GestureHandlerRootView>
-      </KeyboardAvoidingView>
+      <GestureHandlerRootView onAccessibilityEscape={requestClose}>
+        <Sheet
+          accessible={false}
+          topInset={insets.top + 8}
+          enablePanDownToClose={!isLocked}
+          onClose={onClose}
+          backdropComponent={renderBackdrop}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, keyboardHeight) + 12 }]}>
+              <Text role="heading" variant="stackTitle">
+                {title}
+              </Text>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </Sheet>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
@@ -89,7 +88,6 @@ function SheetHandle() {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  fill: { flex: 1 },
   background: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

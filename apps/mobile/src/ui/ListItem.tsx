@@ -11,16 +11,24 @@ export interface ListItemProps {
   title: string;
   description?: string;
   isHighlighted?: boolean;
+  /** Shrinks a title that must not wrap, such as a number. */
+  hasSingleLineTitle?: boolean;
   /** The trailing controls. */
   children?: ReactNode;
 }
 
-export function ListItem({ icon, title, description, isHighlighted, children }: ListItemProps) {
+export function ListItem({ icon, title, description, isHighlighted, hasSingleLineTitle, children }: ListItemProps) {
   return (
     <Row gap={12} style={styles.item}>
       {icon && <IconTile icon={icon} isHighlighted={isHighlighted} />}
       <View style={styles.text}>
-        <Text variant="label">{title}</Text>
+        <Text
+          variant="label"
+          numberOfLines={hasSingleLineTitle ? 1 : undefined}
+          adjustsFontSizeToFit={hasSingleLineTitle}
+        >
+          {title}
+        </Text>
         {description !== undefined && (
           <Text variant="caption" color="textSecondary">
             {description}

@@ -8,6 +8,9 @@ import { Row } from './Row';
 import { Text } from './Text';
 import { COMPACT_FONT_SCALE, sizes } from './theme';
 
+// The longest one-word title still fits between two buttons on a 320 dp screen.
+const MAX_TITLE_FONT_SCALE = 1.2;
+
 interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -24,7 +27,7 @@ export function ScreenHeader({ title, subtitle, onBack, trailing, children }: Sc
     <Row gap={12} style={styles.header}>
       {onBack && <IconButton icon={ChevronLeftIcon} label={t('common.goBack')} onPress={onBack} />}
       <View style={styles.titles}>
-        <Text role="heading" variant={onBack ? 'stackTitle' : 'tabTitle'} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <Text role="heading" variant={onBack ? 'stackTitle' : 'tabTitle'} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
           {title}
         </Text>
         {subtitle !== undefined && (

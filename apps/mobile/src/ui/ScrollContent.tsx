@@ -1,12 +1,12 @@
 import type { ReactNode, Ref } from 'react';
-import type { ScrollViewProps } from 'react-native';
+import { useWindowDimensions, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes } from './theme';
 
-// Leaves room below the focused field for its error and the main button.
-const KEYBOARD_CLEARANCE = 150;
+// The share of the window left between the caret and the keyboard, for the field's error and the main button.
+const KEYBOARD_OFFSET_RATIO = 0.3;
 
 export type ScrollContentRef = KeyboardAwareScrollViewRef;
 
@@ -19,10 +19,11 @@ interface ScrollContentProps extends Pick<ScrollViewProps, 'refreshControl'> {
 /** A screen's scrolling body, which keeps the focused field above the keyboard. */
 export function ScrollContent({ gap = 12, ...scrollProps }: ScrollContentProps) {
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   return (
     <KeyboardAwareScrollView
       {...scrollProps}
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={height * KEYBOARD_OFFSET_RATIO}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         gap,

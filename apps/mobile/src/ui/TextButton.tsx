@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Text } from './Text';
-import type { ColorName } from './theme';
+import { COMPACT_FONT_SCALE, type ColorName } from './theme';
 import { Touchable } from './Touchable';
 
 interface TextButtonProps {
@@ -14,7 +14,12 @@ interface TextButtonProps {
 export function TextButton({ label, onPress, color = 'link' }: TextButtonProps) {
   return (
     <Touchable onPress={() => onPress()} hitSlop={15} style={styles.button}>
-      <Text variant="bodyStrong" color={color} style={color !== 'link' && styles.underlined}>
+      <Text
+        variant="bodyStrong"
+        color={color}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={color !== 'link' && styles.underlined}
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,11 +1,12 @@
 import { useState, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { Icon } from './Icon';
 import { CircleCheckIcon, type LucideIcon } from './icons';
 import { Row } from './Row';
 import { Text } from './Text';
-import { COMPACT_FONT_SCALE, createThemedStyles, radii, sizes, useColors } from './theme';
+import { COMPACT_FONT_SCALE, createThemedStyles, radii, sizes } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'onBlur' | 'onFocus'> {
@@ -17,15 +18,16 @@ export interface TextFieldProps extends Omit<TextInputProps, 'onBlur' | 'onFocus
   error?: string;
   counter?: string;
   isValid?: boolean;
+  returnKeyType: 'next' | 'search' | 'done';
   onBlur?(): void;
   ref?: Ref<TextInput>;
 }
 
 export function TextField(props: TextFieldProps) {
   const { label, icon, unit, hint, error, counter, isValid, onBlur, style, ...inputProps } = props;
+  const { t } = useTranslation();
   const styles = useStyles();
   const frameStyles = useFieldFrameStyles();
-  const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const message = error ?? hint;
   useAnnouncement(error);
@@ -38,7 +40,8 @@ export function TextField(props: TextFieldProps) {
         <TextInput
           aria-label={label}
           accessibilityHint={message}
-          placeholderTextColor={colors.inputBorder}
+          // An iOS number pad has no return key, and the button that replaces it defaults to English.
+          inputAccessoryViewButtonLabel={t(`keyboard.${inputProps.returnKeyType}`)}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           {...inputProps}
           style={[styles.input, inputProps.multiline && styles.multiline, style]}

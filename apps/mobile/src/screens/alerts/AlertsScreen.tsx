@@ -3,6 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { NoSubscriptions } from './NoSubscriptions';
+import { SubscriptionBanners } from './SubscriptionBanners';
+import { SubscriptionRow } from './SubscriptionRow';
 import { TaxpayerIdSheet } from '../../components/TaxpayerIdSheet';
 import type { TabScreenProps } from '../../navigation/types';
 import { selectSubscriptions, type AlertSubscription } from '../../store/alertsSlice';
@@ -14,25 +17,25 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
 import { Footnote } from '../../ui/Footnote';
+import { IconButton } from '../../ui/IconButton';
 import { InfoIcon, PlusIcon, ShieldCheckIcon } from '../../ui/icons';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { SectionHeading } from '../../ui/SectionHeading';
-import { NoSubscriptions } from './NoSubscriptions';
-import { SubscriptionBanners } from './SubscriptionBanners';
-import { SubscriptionRow } from './SubscriptionRow';
+import { MIN_DESIGN_WIDTH, useScaledWindowWidth } from '../../ui/useScaledWindowWidth';
 
 export function AlertsScreen({ navigation, route }: TabScreenProps<'Alerts'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const subscriptions = useAppSelector(selectSubscriptions);
+  const isNarrow = useScaledWindowWidth() < MIN_DESIGN_WIDTH;
   const [isAdding, setIsAdding] = useState(false);
   const [subscriptionToRemove, setSubscriptionToRemove] = useState<AlertSubscription | null>(null);
   const isFollowed = (taxpayerId: string) =>
     subscriptions.some((subscription) => subscription.taxpayerId === taxpayerId);
   const suggestions = useAppSelector(selectKnownTaxpayerIds).filter((taxpayerId) => !isFollowed(taxpayerId));
-  const followNumber = (taxpayerId: string) => dispatch(enableAlerts(taxpayerId));
+  const followTaxpayerId = (taxpayerId: string) => dispatch(enableAlerts(taxpayerId));
   const openAddSheet = () => setIsAdding(true);
 
   return (
@@ -41,26 +44,32 @@ export function AlertsScreen({ navigation, route }: TabScreenProps<'Alerts'>) {
         <ScreenHeader
           title={t('alerts.title')}
           subtitle={t('alerts.subtitle')}
-          trailing={<Button icon={PlusIcon} label={t('alerts.add')} onPress={openAddSheet} style={styles.addButton} />}
+          trailing={
+            isNarrow ? (
+              <IconButton icon={PlusIcon} label={t('alerts.add')} onPress={openAddSheet} />
+            ) : (
+              <Button icon={PlusIcon} label={t('alerts.add')} onPress={openAddSheet} style={styles.addButton} />
+            )
+          }
         />
       }
     >
       <ScrollContent>
-        {route.params?.wasOpenedForRemovedNumber && (
+        {route.params?.wasOpenedForRemovedTaxpayerId && (
           <Banner
             tone="info"
             icon={InfoIcon}
-            title={t('alerts.removedNumber.title')}
-            message={t('alerts.removedNumber.message')}
+            title={t('alerts.removedTaxpayerId.title')}
+            message={t('alerts.removedTaxpayerId.message')}
             action={{
               label: t('common.dismiss'),
-              onPress: () => navigation.setParams({ wasOpenedForRemovedNumber: false }),
+              onPress: () => navigation.setParams({ wasOpenedForRemovedTaxpayerId: false }),
             }}
           />
         )}
         <SubscriptionBanners subscriptions={subscriptions} />
         {subscriptions.length === 0 ? (
-          <NoSubscriptions suggestion={suggestions[0]} onFollow={followNumber} onAdd={openAddSheet} />
+          <NoSubscriptions suggestion={suggestions[0]} onFollow={followTaxpayerId} onAdd={openAddSheet} />
         ) : (
           <>
             <SectionHeading title={t('alerts.following')} />
@@ -70,7 +79,7 @@ export function AlertsScreen({ navigation, route }: TabScreenProps<'Alerts'>) {
                   key={subscription.id}
                   subscription={subscription}
                   onSwitch={(enabled) =>
-                    enabled ? followNumber(subscription.taxpayerId) : dispatch(disableAlerts(subscription))
+                    enabled ? followTaxpayerId(subscription.taxpayerId) : dispatch(disableAlerts(subscription))
                   }
                   onRemove={() => setSubscriptionToRemove(subscription)}
                 />
@@ -86,7 +95,7 @@ export function AlertsScreen({ navigation, route }: TabScreenProps<'Alerts'>) {
           submitLabel={t('alerts.follow.submit')}
           suggestions={suggestions}
           validate={(taxpayerId) => (isFollowed(taxpayerId) ? t('alerts.follow.duplicate') : undefined)}
-          onSubmit={followNumber}
+          onSubmit={followTaxpayerId}
           onClose={() => setIsAdding(false)}
         />
       )}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FailureBanner } from '../../components/FailureBanner';
 import { useServices } from '../../services/ServicesContext';
 import type { AlertSubscription } from '../../store/alertsSlice';
-import { selectIsOnline } from '../../store/deviceSlice';
+import { selectHasTokenError, selectIsOnline } from '../../store/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
 import { Banner } from '../../ui/Banner';
 import { BellOffIcon } from '../../ui/icons';
@@ -13,12 +13,22 @@ export function SubscriptionBanners({ subscriptions }: { subscriptions: AlertSub
   const { t } = useTranslation();
   const { systemLinks } = useServices();
   const isOnline = useAppSelector(selectIsOnline);
+  const hasTokenError = useAppSelector(selectHasTokenError);
+  const isRegistrationPending = subscriptions.some(({ enabled, syncState }) => enabled && syncState === 'pending');
   const failures = new Set(subscriptions.flatMap(({ failure }) => failure ?? []));
   const settingsAction = { label: t('alerts.openSettings'), onPress: () => systemLinks.openSettings() };
 
   return (
     <>
       {!isOnline && <FailureBanner failure="offline" message={t('alerts.offline')} />}
+      {isOnline && hasTokenError && isRegistrationPending && (
+        <Banner
+          tone="warning"
+          icon={BellOffIcon}
+          title={t('alerts.tokenError.title')}
+          message={t('alerts.tokenError.message')}
+        />
+      )}
       {[...failures].map((failure) => (
         <Banner
           key={failure}

@@ -1,14 +1,13 @@
 import { formatTaxpayerId } from '@arribo/core';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import type { AlertSubscription } from '../../store/alertsSlice';
 import { IconButton } from '../../ui/IconButton';
 import { BellOffIcon, BellRingIcon, CloudOffIcon, TrashIcon } from '../../ui/icons';
 import { ListItem } from '../../ui/ListItem';
 import { Switch } from '../../ui/Switch';
+import { useScaledWindowWidth } from '../../ui/useScaledWindowWidth';
 
-// Below this width, in units of the font scale, the icon would push the number onto two lines.
 const MIN_WIDTH_FOR_ICON = 360;
 
 function getAppearance({ enabled, syncState, failure }: AlertSubscription) {
@@ -25,14 +24,15 @@ interface SubscriptionRowProps {
 
 export function SubscriptionRow({ subscription, onSwitch, onRemove }: SubscriptionRowProps) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForIcon = useScaledWindowWidth() >= MIN_WIDTH_FOR_ICON;
   const taxpayerId = formatTaxpayerId(subscription.taxpayerId);
   const { state, icon } = getAppearance(subscription);
 
   return (
     <ListItem
-      icon={width / fontScale >= MIN_WIDTH_FOR_ICON ? icon : undefined}
+      icon={hasRoomForIcon ? icon : undefined}
       title={taxpayerId}
+      hasSingleLineTitle
       description={t(`alerts.state.${state}`)}
       isHighlighted={subscription.enabled}
     >

@@ -1,13 +1,15 @@
-import { formatPlate, formatSlotTimes, getLocalDate, getSlotPhase } from '@arribo/core';
+import { formatPlate, formatSlotTimes, getSlotPhase } from '@arribo/core';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { BackNavigationGuard } from './BackNavigationGuard';
+import { NoteField, type CancelFormValues } from './NoteField';
 import { FailureBanner } from '../../components/FailureBanner';
 import { SubmitSection } from '../../components/SubmitSection';
+import { capitalize, useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { useTripSubmission } from '../../hooks/useTripSubmission';
-import { capitalize, useFormatters } from '../../i18n/useFormatters';
 import type { StackScreenProps } from '../../navigation/types';
 import { cancelBooking } from '../../store/bookingThunks';
 import { Banner } from '../../ui/Banner';
@@ -26,8 +28,6 @@ import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Text } from '../../ui/Text';
-import { DiscardNoteGuard } from './DiscardNoteGuard';
-import { NoteField, type CancelFormValues } from './NoteField';
 
 const REASON_OPTIONS = [
   { value: 'mechanical_failure', icon: WrenchIcon },
@@ -48,7 +48,7 @@ export function CancelScreen({ navigation, route }: StackScreenProps<'Cancel'>) 
   const [reason, note] = useWatch({ control, name: ['reason', 'note'] });
   const requiresNote = reason === 'other';
   const hint = getSlotPhase(slot, now) === 'upcoming' ? 'hint' : 'lateHint';
-  const day = capitalize(formatRelativeDate(slot.date, getLocalDate(now, booking.timeZone)));
+  const day = capitalize(formatRelativeDate(slot.date, booking.timeZone));
 
   const submitCancellation = handleSubmit(async () => {
     if (!reason) return;
@@ -112,8 +112,9 @@ export function CancelScreen({ navigation, route }: StackScreenProps<'Cancel'>) 
           />
         )}
       </ScrollContent>
-      <DiscardNoteGuard
-        hasUnsentNote={requiresNote && note.trim() !== '' && !submission.isPending && !submission.errorCode}
+      <BackNavigationGuard
+        hasUnsentNote={requiresNote && note.trim() !== '' && !isRefusedByCutoff}
+        isSubmitting={submission.isPending}
       />
     </Screen>
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PlateBadge } from '../../components/PlateBadge';
 import { StatusBadge } from '../../components/StatusBadge';
-import { useFormatters } from '../../i18n/useFormatters';
+import { useFormatters } from '../../hooks/useFormatters';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { ChevronRightIcon } from '../../ui/icons';
@@ -16,14 +16,14 @@ import { Touchable } from '../../ui/Touchable';
 export function BookingCard({ booking, onPress }: { booking: Booking; onPress(): void }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const isVoid = booking.status === 'cancelled' || booking.status === 'replaced';
+  const isCancelledOrReplaced = booking.status === 'cancelled' || booking.status === 'replaced';
   return (
     <Touchable accessibilityHint={t('history.openReceipt')} onPress={onPress}>
       <Card>
         <View style={styles.content}>
           <Row>
             <Row wraps style={styles.slot}>
-              <Text variant="rowTitle" color={isVoid ? 'textSecondary' : 'textPrimary'}>
+              <Text variant="rowTitle" color={isCancelledOrReplaced ? 'textSecondary' : 'textPrimary'}>
                 {formatSlotTimes(booking.slot)}
               </Text>
               <Text variant="caption" color="textSecondary">

@@ -1,13 +1,14 @@
-import { getLocalDate, type Booking } from '@arribo/core';
+import { DEFAULT_TIME_ZONE, type Booking } from '@arribo/core';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { BookingCard, BookingCardSkeleton } from './BookingCard';
+import { CacheBanner } from '../../components/CacheBanner';
 import { FailureBanner } from '../../components/FailureBanner';
-import { useNow } from '../../hooks/useNow';
+import { useFormatters } from '../../hooks/useFormatters';
 import type { Query } from '../../hooks/useQuery';
 import { useSubmission } from '../../hooks/useSubmission';
-import { useFormatters } from '../../i18n/useFormatters';
 import type { CachedBookingList } from '../../store/historySlice';
 import { loadNextHistoryPage } from '../../store/historyThunks';
 import { useAppDispatch } from '../../store/hooks';
@@ -17,7 +18,6 @@ import { CalendarSearchIcon, CloudOffIcon } from '../../ui/icons';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { SkeletonGroup } from '../../ui/Skeleton';
 import { sizes } from '../../ui/theme';
-import { BookingCard, BookingCardSkeleton } from './BookingCard';
 
 interface BookingListProps {
   list: CachedBookingList;
@@ -30,7 +30,6 @@ export function BookingList({ list, query, onOpenBooking, onChangeRange }: Booki
   const { t } = useTranslation();
   const { formatDate, getRelativeDayName } = useFormatters();
   const dispatch = useAppDispatch();
-  const now = useNow();
   const nextPage = useSubmission();
   const isOffline = query.failure === 'offline';
 
@@ -39,7 +38,7 @@ export function BookingList({ list, query, onOpenBooking, onChangeRange }: Booki
   }
 
   function formatHeading({ createdDate, timeZone }: Booking) {
-    const dayName = getRelativeDayName(createdDate, getLocalDate(now, timeZone));
+    const dayName = getRelativeDayName(createdDate, timeZone);
     return dayName
       ? t('history.bookedRecently', { dayName })
       : t('history.bookedOn', { date: formatDate(createdDate) });
@@ -84,6 +83,14 @@ export function BookingList({ list, query, onOpenBooking, onChangeRange }: Booki
       refreshing={query.isRefreshing}
       onRefresh={query.pullToRefresh}
       contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <CacheBanner
+          query={query}
+          cachedAt={list.cachedAt}
+          timeZone={list.bookings[0]?.timeZone ?? DEFAULT_TIME_ZONE}
+        />
+      }
+      ListHeaderComponentStyle={styles.header}
       ListFooterComponent={renderFooter()}
       ListEmptyComponent={
         <EmptyState
@@ -98,7 +105,8 @@ export function BookingList({ list, query, onOpenBooking, onChangeRange }: Booki
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: sizes.gutter, paddingTop: 4, paddingBottom: sizes.gutter },
+  content: { paddingHorizontal: sizes.gutter, paddingBottom: sizes.gutter },
+  header: { paddingBottom: 8 },
   item: { gap: 12, paddingBottom: 12 },
   firstOfDay: { paddingTop: 6 },
 });

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { TaxpayerHistory } from './TaxpayerHistory';
 import { TaxpayerIdSheet } from '../../components/TaxpayerIdSheet';
 import type { TabScreenProps } from '../../navigation/types';
 import { historyTaxpayerChanged, selectHistoryTaxpayerId } from '../../store/historySlice';
@@ -16,23 +17,22 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { TaxpayerHistory } from './TaxpayerHistory';
 
 export function HistoryScreen({ navigation }: TabScreenProps<'History'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const taxpayerId = useAppSelector(selectHistoryTaxpayerId);
   const knownTaxpayerIds = useAppSelector(selectKnownTaxpayerIds);
-  const [isChoosingNumber, setIsChoosingNumber] = useState(false);
+  const [isChoosingTaxpayerId, setIsChoosingTaxpayerId] = useState(false);
 
   const header = (
     <ScreenHeader title={t('history.title')}>
       {taxpayerId !== null && (
         <Touchable
-          aria-label={t('history.changeNumber', { taxpayerId: formatTaxpayerId(taxpayerId) })}
+          aria-label={t('history.changeTaxpayerId', { taxpayerId: formatTaxpayerId(taxpayerId) })}
           hitSlop={{ top: 30, bottom: 12, right: 24 }}
-          onPress={() => setIsChoosingNumber(true)}
-          style={styles.numberButton}
+          onPress={() => setIsChoosingTaxpayerId(true)}
+          style={styles.taxpayerIdButton}
         >
           <Text color="textSecondary">{formatTaxpayerId(taxpayerId)}</Text>
           <Icon icon={ChevronDownIcon} size={18} color="textSecondary" />
@@ -53,19 +53,19 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>) {
         <ScrollContent>
           <EmptyState
             icon={HistoryIcon}
-            title={t('history.noNumber.title')}
-            message={t('history.noNumber.message')}
-            action={{ label: t('history.noNumber.action'), onPress: () => setIsChoosingNumber(true) }}
+            title={t('history.noTaxpayerId.title')}
+            message={t('history.noTaxpayerId.message')}
+            action={{ label: t('history.noTaxpayerId.action'), onPress: () => setIsChoosingTaxpayerId(true) }}
           />
         </ScrollContent>
       )}
-      {isChoosingNumber && (
+      {isChoosingTaxpayerId && (
         <TaxpayerIdSheet
-          title={t('history.numberSheetTitle')}
+          title={t('history.taxpayerIdSheetTitle')}
           submitLabel={t('history.submit')}
           suggestions={knownTaxpayerIds.filter((knownId) => knownId !== taxpayerId)}
           onSubmit={(chosenId) => dispatch(historyTaxpayerChanged(chosenId))}
-          onClose={() => setIsChoosingNumber(false)}
+          onClose={() => setIsChoosingTaxpayerId(false)}
         />
       )}
     </Screen>
@@ -73,5 +73,5 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>) {
 }
 
 const styles = StyleSheet.create({
-  numberButton: { alignSelf: 'flex-start', flexDirection: 'row', alignItems: 'center', gap: 4 },
+  taxpayerIdButton: { alignSelf: 'flex-start', flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

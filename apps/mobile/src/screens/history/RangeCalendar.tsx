@@ -2,7 +2,7 @@ import { addLocalMonths, listMonthWeeks, type DateRange, type LocalDate } from '
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { capitalize, useFormatters } from '../../i18n/useFormatters';
+import { capitalize, useFormatters } from '../../hooks/useFormatters';
 import { IconButton } from '../../ui/IconButton';
 import { ChevronLeftIcon, ChevronRightIcon } from '../../ui/icons';
 import { Row } from '../../ui/Row';

@@ -2,7 +2,7 @@ import type { HistoryRange } from '@arribo/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useFormatters } from '../../i18n/useFormatters';
+import { useFormatters } from '../../hooks/useFormatters';
 import { Chip } from '../../ui/Chip';
 import { CalendarIcon } from '../../ui/icons';
 import { Row } from '../../ui/Row';

@@ -10,8 +10,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { RangeCalendar } from './RangeCalendar';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
-import { useFormatters } from '../../i18n/useFormatters';
 import { BottomSheet } from '../../ui/BottomSheet';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Row';
@@ -19,7 +20,6 @@ import { Text } from '../../ui/Text';
 import { useFieldFrameStyles } from '../../ui/TextField';
 import { Touchable } from '../../ui/Touchable';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { RangeCalendar } from './RangeCalendar';
 
 const BOUNDS = ['from', 'to'] as const;
 

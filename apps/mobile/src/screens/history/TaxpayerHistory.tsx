@@ -1,19 +1,18 @@
-import { DEFAULT_TIME_ZONE, type Booking, type HistoryRange } from '@arribo/core';
+import type { Booking, HistoryRange } from '@arribo/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CacheBanner } from '../../components/CacheBanner';
-import { QueryPlaceholder } from '../../components/QueryPlaceholder';
-import { historyRangeChanged } from '../../store/historySlice';
-import { useAppDispatch } from '../../store/hooks';
-import { ScrollContent } from '../../ui/ScrollContent';
-import { sizes } from '../../ui/theme';
 import { BookingCardSkeleton } from './BookingCard';
 import { BookingList } from './BookingList';
 import { RangeChips } from './RangeChips';
 import { RangeSheet } from './RangeSheet';
 import { useHistory } from './useHistory';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
+import { historyRangeChanged } from '../../store/historySlice';
+import { useAppDispatch } from '../../store/hooks';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { sizes } from '../../ui/theme';
 
 const SKELETON_ROW_COUNT = 5;
 
@@ -39,13 +38,6 @@ export function TaxpayerHistory({ taxpayerId, onOpenBooking }: TaxpayerHistoryPr
           onSelect={selectRange}
           onCustomize={openRangeSheet}
         />
-        {list && (
-          <CacheBanner
-            query={query}
-            cachedAt={list.cachedAt}
-            timeZone={list.bookings[0]?.timeZone ?? DEFAULT_TIME_ZONE}
-          />
-        )}
       </View>
       {list ? (
         <BookingList list={list} query={query} onOpenBooking={onOpenBooking} onChangeRange={openRangeSheet} />
@@ -66,5 +58,5 @@ export function TaxpayerHistory({ taxpayerId, onOpenBooking }: TaxpayerHistoryPr
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: 12, paddingHorizontal: sizes.gutter, paddingTop: 4, paddingBottom: 8 },
+  controls: { paddingHorizontal: sizes.gutter, paddingTop: 4, paddingBottom: 8 },
 });

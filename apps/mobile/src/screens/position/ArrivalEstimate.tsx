@@ -10,8 +10,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DarkCard } from '../../components/DarkCard';
+import { formatDuration, useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
-import { formatDuration, useFormatters } from '../../i18n/useFormatters';
 import { DashedLine } from '../../ui/DashedLine';
 import { Icon } from '../../ui/Icon';
 import { TruckIcon } from '../../ui/icons';
@@ -31,14 +31,14 @@ export function ArrivalEstimate({ position, terminal }: { position: Position; te
 
   return (
     <DarkCard>
-      <View accessible aria-label={t('slotPicker.earliestArrival', { time: formatInstant(arrival, now, timeZone) })}>
+      <View accessible aria-label={t('slotPicker.earliestArrival', { time: formatInstant(arrival, timeZone) })}>
         <Row isSpread>
           <Text variant="overline" color="textSecondary" style={styles.fixedWidth}>
             {t('position.now')}
           </Text>
           <Text variant="overline" color="textSecondary">
             {t('position.earliest')}
-            {arrivalDate !== today && ` · ${formatRelativeDate(arrivalDate, today)}`}
+            {arrivalDate !== today && ` · ${formatRelativeDate(arrivalDate, timeZone)}`}
           </Text>
         </Row>
         <Row>

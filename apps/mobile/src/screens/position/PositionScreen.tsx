@@ -3,6 +3,7 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
+import { ArrivalEstimate } from './ArrivalEstimate';
 import { FailureBanner } from '../../components/FailureBanner';
 import { StepIndicator } from '../../components/StepIndicator';
 import { useCachedTrip } from '../../hooks/useCachedTrip';
@@ -20,7 +21,6 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { TextField } from '../../ui/TextField';
 import { textVariants } from '../../ui/theme';
-import { ArrivalEstimate } from './ArrivalEstimate';
 
 const POSITION_OPTIONS = [
   { mode: 'origin', icon: MapPinHouseIcon },

@@ -2,11 +2,11 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 
+import type * as ViewerHtml from './viewerHtml';
 import { useServices } from '../../services/ServicesContext';
 import { EmptyState } from '../../ui/EmptyState';
 import { FileXIcon, RotateCwIcon } from '../../ui/icons';
 import { createThemedStyles, radii, useColors } from '../../ui/theme';
-import type * as ViewerHtml from './viewerHtml';
 
 function loadViewerModule(): typeof ViewerHtml {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- keeps 1.8 MB of pdf.js out of start-up

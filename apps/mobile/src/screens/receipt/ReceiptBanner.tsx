@@ -1,17 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
+import type { ReceiptState } from './useReceipt';
 import { useRetryAction } from '../../components/useRetryAction';
-import { useNow } from '../../hooks/useNow';
-import { useFormatters } from '../../i18n/useFormatters';
+import { useFormatters } from '../../hooks/useFormatters';
 import { Banner } from '../../ui/Banner';
 import { CircleAlertIcon, CloudOffIcon, TriangleAlertIcon, WifiOffIcon } from '../../ui/icons';
-import type { ReceiptState } from './useReceipt';
 
 /** Shows the most serious problem with the PDF on screen, if there is one. */
 export function ReceiptBanner({ receipt }: { receipt: ReceiptState }) {
   const { t } = useTranslation();
   const { formatInstant } = useFormatters();
-  const now = useNow();
   const { booking, pdf, query, isOutdated, hasShareFailed } = receipt;
   const isOffline = query.failure === 'offline';
   const retryAction = useRetryAction(query);
@@ -48,7 +46,7 @@ export function ReceiptBanner({ receipt }: { receipt: ReceiptState }) {
     <Banner
       tone="warning"
       icon={isOffline ? WifiOffIcon : CloudOffIcon}
-      title={t('receipt.cachedCopy', { time: formatInstant(Date.parse(pdf.downloadedAt), now, booking.timeZone) })}
+      title={t('receipt.cachedCopy', { time: formatInstant(Date.parse(pdf.downloadedAt), booking.timeZone) })}
       message={isOffline ? undefined : t('receipt.notChecked')}
       action={action}
     />

@@ -1,25 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PdfPreview } from './PdfPreview';
+import { ReceiptBanner } from './ReceiptBanner';
+import { useReceipt } from './useReceipt';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import type { StackScreenProps } from '../../navigation/types';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { Footnote } from '../../ui/Footnote';
-import { CircleCheckIcon, ShareIcon, TruckIcon } from '../../ui/icons';
+import { IconButton } from '../../ui/IconButton';
+import { CircleCheckIcon, RotateCwIcon, ShareIcon, TruckIcon } from '../../ui/icons';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Skeleton } from '../../ui/Skeleton';
 import { sizes } from '../../ui/theme';
-import { PdfPreview } from './PdfPreview';
-import { ReceiptBanner } from './ReceiptBanner';
-import { useReceipt } from './useReceipt';
+import { MIN_DESIGN_WIDTH, useScaledWindowWidth } from '../../ui/useScaledWindowWidth';
 
 export function ReceiptScreen({ navigation, route }: StackScreenProps<'Receipt'>) {
   const { t } = useTranslation();
   const receipt = useReceipt(route.params);
   const { booking, pdf, query, canShare } = receipt;
+  const TripButton = useScaledWindowWidth() < MIN_DESIGN_WIDTH ? IconButton : Chip;
 
   function openTrip() {
     navigation.navigate('Trip', { tripId: booking.tripId, taxpayerId: route.params.taxpayerId }, { pop: true });
@@ -32,7 +35,7 @@ export function ReceiptScreen({ navigation, route }: StackScreenProps<'Receipt'>
           title={t('receipt.title')}
           subtitle={t('receipt.number', { receiptNumber: booking.receiptNumber })}
           onBack={navigation.goBack}
-          trailing={<Chip icon={TruckIcon} label={t('trip.title')} onPress={openTrip} />}
+          trailing={<TripButton icon={TruckIcon} label={t('trip.title')} onPress={openTrip} />}
         />
       }
       footer={
@@ -43,7 +46,10 @@ export function ReceiptScreen({ navigation, route }: StackScreenProps<'Receipt'>
         <View style={styles.content}>
           <ReceiptBanner receipt={receipt} />
           <PdfPreview key={pdf.downloadedAt} pdfBase64={pdf.base64} isDimmed={receipt.isOutdated} />
-          {canShare && !query.failure && <Footnote icon={CircleCheckIcon} text={t('receipt.saved')} />}
+          {query.isLoading && <Footnote icon={RotateCwIcon} tone="warning" text={t('receipt.checking')} />}
+          {canShare && !query.isLoading && !query.failure && (
+            <Footnote icon={CircleCheckIcon} text={t('receipt.saved')} />
+          )}
         </View>
       ) : (
         <ScrollContent>

@@ -2,9 +2,9 @@ import { parseTripIdentifier, type IdType } from '@arribo/core';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { SearchFormValues } from './useSearchForm';
 import { FileTextIcon, TruckIcon } from '../../ui/icons';
 import { TextField } from '../../ui/TextField';
-import type { SearchFormValues } from './useSearchForm';
 
 export const ID_TYPE_ICONS = { ctg: FileTextIcon, plate: TruckIcon };
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ID_TYPE_ICONS } from './IdentifierField';
 import { useAppSelector } from '../../store/hooks';
 import { selectRecentSearches } from '../../store/tripsSlice';
 import { Chip } from '../../ui/Chip';
@@ -10,7 +11,6 @@ import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
 import { Row } from '../../ui/Row';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { TextButton } from '../../ui/TextButton';
-import { ID_TYPE_ICONS } from './IdentifierField';
 
 interface RecentSearchesProps {
   onRepeat(query: TripQuery): void;

@@ -3,6 +3,14 @@ import { useEffect, useRef } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { AssignedTripList } from './AssignedTripList';
+import { IdentifierField } from './IdentifierField';
+import { Introduction } from './Introduction';
+import { NextSlotCard } from './NextSlotCard';
+import { RecentSearches } from './RecentSearches';
+import { SearchFailureBanner } from './SearchFailureBanner';
+import { useAssignedTrips } from './useAssignedTrips';
+import { useSearchForm } from './useSearchForm';
 import { FailureBanner } from '../../components/FailureBanner';
 import { Logo } from '../../components/Logo';
 import { TaxpayerIdField } from '../../components/TaxpayerIdField';
@@ -16,14 +24,6 @@ import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ScrollContent, type ScrollContentRef } from '../../ui/ScrollContent';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { IdentifierField } from './IdentifierField';
-import { Introduction } from './Introduction';
-import { NextSlotCard } from './NextSlotCard';
-import { RecentSearches } from './RecentSearches';
-import { SavedSlotList } from './SavedSlotList';
-import { SearchFailureBanner } from './SearchFailureBanner';
-import { useSavedSlots, type SavedSlot } from './useSavedSlots';
-import { useSearchForm } from './useSearchForm';
 
 const ID_TYPES = ['ctg', 'plate'] as const;
 
@@ -31,16 +31,12 @@ export function SearchScreen({ navigation }: TabScreenProps<'Search'>) {
   const { t } = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
   const hasCachedData = useAppSelector(selectHasCachedData);
-  const { nextSlot, otherSlots } = useSavedSlots();
+  const { nextTrip, otherTrips } = useAssignedTrips();
   const scrollRef = useRef<ScrollContentRef>(null);
 
   function openTrip(reference: TripReference) {
     // The user may have moved on during a slow lookup.
     if (navigation.isFocused()) navigation.navigate('Trip', reference);
-  }
-
-  function openSavedSlot({ booking, taxpayerId }: SavedSlot) {
-    openTrip({ tripId: booking.tripId, taxpayerId });
   }
 
   const { form, idType, errorCode, isPending, selectIdType, submitSearch, repeatSearch, clearSearches } =
@@ -63,7 +59,7 @@ export function SearchScreen({ navigation }: TabScreenProps<'Search'>) {
       <ScrollContent ref={scrollRef}>
         {!isOnline && <FailureBanner failure="offline" message={t('search.offline')} />}
         {errorCode && <SearchFailureBanner errorCode={errorCode} isOnline={isOnline} onRetry={submitSearch} />}
-        {nextSlot && <NextSlotCard booking={nextSlot.booking} onPress={() => openSavedSlot(nextSlot)} />}
+        {nextTrip && <NextSlotCard trip={nextTrip} onOpen={openTrip} />}
         <FormProvider {...form}>
           <TaxpayerIdField returnKeyType="next" onSubmitEditing={() => form.setFocus(idType)} />
           <SegmentedControl
@@ -75,7 +71,7 @@ export function SearchScreen({ navigation }: TabScreenProps<'Search'>) {
         </FormProvider>
         <Button label={t('search.submit')} icon={SearchIcon} isLoading={isPending} onPress={submitSearch} />
         {hasCachedData ? <RecentSearches onRepeat={repeatSearch} onClear={clearSearches} /> : <Introduction />}
-        {otherSlots.length > 0 && <SavedSlotList savedSlots={otherSlots} onOpen={openSavedSlot} />}
+        {otherTrips.length > 0 && <AssignedTripList trips={otherTrips} onOpen={openTrip} />}
       </ScrollContent>
     </Screen>
   );

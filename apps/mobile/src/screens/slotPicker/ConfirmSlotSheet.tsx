@@ -13,9 +13,9 @@ import { DetailRow } from '../../components/DetailRow';
 import { PlateBadge } from '../../components/PlateBadge';
 import { SlotCard } from '../../components/SlotCard';
 import { SubmitSection } from '../../components/SubmitSection';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import type { SubmissionState } from '../../hooks/useSubmission';
-import { useFormatters } from '../../i18n/useFormatters';
 import type { CachedTrip } from '../../store/tripsSlice';
 import { BottomSheet } from '../../ui/BottomSheet';
 import { Button } from '../../ui/Button';
@@ -51,7 +51,7 @@ export function ConfirmSlotSheet({
     if (getSlotPhase(slot, now) !== 'upcoming') return t('slotPicker.confirm.notCancellable');
     if (replacedSlot) return t('slotPicker.confirm.keepsCurrent');
     return t('slotPicker.confirm.cancellable', {
-      time: formatInstant(getCancellationCutoff(slot), now, terminal.timeZone),
+      time: formatInstant(getCancellationCutoff(slot), terminal.timeZone),
     });
   }
 

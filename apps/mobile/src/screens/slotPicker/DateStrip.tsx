@@ -4,8 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { sizes } from '../../ui/theme';
 import { DateTile } from './DateTile';
+import { sizes } from '../../ui/theme';
 
 const TILE_GAP = 4;
 // Seven tiles fit a 360 dp screen. The strip scrolls on a narrower one, or with larger text.

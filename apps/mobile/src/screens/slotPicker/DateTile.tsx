@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { capitalize, useFormatters } from '../../i18n/useFormatters';
+import { capitalize, useFormatters } from '../../hooks/useFormatters';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, radii } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';

@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, type LayoutChangeEvent } from 'react-native';
 import Animated, { FadeIn, FadeOut, LayoutAnimationConfig, LinearTransition } from 'react-native-reanimated';
 
+import { SlotRow } from './SlotRow';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import type { Query } from '../../hooks/useQuery';
-import { useFormatters } from '../../i18n/useFormatters';
 import { DashedLine } from '../../ui/DashedLine';
 import { Icon } from '../../ui/Icon';
 import { TruckIcon } from '../../ui/icons';
 import { Row } from '../../ui/Row';
 import { ScrollContent, type ScrollContentRef } from '../../ui/ScrollContent';
 import { Text } from '../../ui/Text';
-import { SlotRow } from './SlotRow';
 
 // Keeps part of the last unreachable row in view, to show that the list continues upwards.
 const SCROLL_MARGIN = 40;
@@ -33,8 +33,8 @@ export function DaySlotList({ options, earliestReachableTime, timeZone, query, h
   const now = useNow();
   const scrollRef = useRef<ScrollContentRef>(null);
   const hasScrolledRef = useRef(false);
-  const earlyOptions = options.filter(({ slot }) => !isSlotReachable(slot, earliestReachableTime));
-  const reachableOptions = options.slice(earlyOptions.length);
+  const unreachableOptions = options.filter(({ slot }) => !isSlotReachable(slot, earliestReachableTime));
+  const reachableOptions = options.slice(unreachableOptions.length);
   const firstBookableOption = options.find(({ availability }) => availability === 'bookable');
 
   function scrollToDivider(event: LayoutChangeEvent) {
@@ -49,7 +49,7 @@ export function DaySlotList({ options, earliestReachableTime, timeZone, query, h
         <SlotRow
           option={option}
           hasEnded={getSlotPhase(option.slot, now) === 'ended'}
-          isFirstReachable={earlyOptions.length > 0 && option === firstBookableOption}
+          isFirstReachable={unreachableOptions.length > 0 && option === firstBookableOption}
           onPress={() => onSelect(option.slot)}
         />
       </Animated.View>
@@ -65,12 +65,12 @@ export function DaySlotList({ options, earliestReachableTime, timeZone, query, h
         refreshControl={<RefreshControl refreshing={query.isRefreshing} onRefresh={query.pullToRefresh} />}
       >
         {header}
-        {earlyOptions.map(renderOption)}
-        {earlyOptions.length > 0 && (
+        {unreachableOptions.map(renderOption)}
+        {unreachableOptions.length > 0 && (
           <Row onLayout={scrollToDivider} style={styles.divider}>
             <Icon icon={TruckIcon} size={16} color="link" />
             <Text variant="badge" color="link">
-              {t('slotPicker.earliestArrival', { time: formatInstant(earliestReachableTime, now, timeZone) })}
+              {t('slotPicker.earliestArrival', { time: formatInstant(earliestReachableTime, timeZone) })}
             </Text>
             <DashedLine color="link" />
           </Row>

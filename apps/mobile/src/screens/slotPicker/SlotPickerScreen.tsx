@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ConfirmSlotSheet } from './ConfirmSlotSheet';
+import { DateStrip } from './DateStrip';
+import { DaySlotList } from './DaySlotList';
+import { UnbookableDay } from './UnbookableDay';
+import { useSlotPicker } from './useSlotPicker';
 import { FailureBanner } from '../../components/FailureBanner';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { StepIndicator } from '../../components/StepIndicator';
@@ -12,11 +17,6 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Skeleton } from '../../ui/Skeleton';
 import { sizes } from '../../ui/theme';
-import { ConfirmSlotSheet } from './ConfirmSlotSheet';
-import { DateStrip } from './DateStrip';
-import { DaySlotList } from './DaySlotList';
-import { UnbookableDay } from './UnbookableDay';
-import { useSlotPicker } from './useSlotPicker';
 
 const SKELETON_ROW_COUNT = 7;
 

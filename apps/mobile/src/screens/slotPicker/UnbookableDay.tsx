@@ -1,7 +1,7 @@
 import { formatSlotTimes, type LocalDate, type SlotDay } from '@arribo/core';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../i18n/useFormatters';
+import { useFormatters } from '../../hooks/useFormatters';
 import { EmptyState } from '../../ui/EmptyState';
 import { CalendarOffIcon, CalendarXIcon, RotateCwIcon } from '../../ui/icons';
 

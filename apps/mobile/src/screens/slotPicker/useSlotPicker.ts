@@ -8,12 +8,12 @@ import {
 } from '@arribo/core';
 import { useState } from 'react';
 
+import { useSlots } from './useSlots';
 import { useCachedTrip } from '../../hooks/useCachedTrip';
 import { useNow } from '../../hooks/useNow';
 import { useTripSubmission } from '../../hooks/useTripSubmission';
 import type { RootStackParamList } from '../../navigation/types';
 import { assignSlot } from '../../store/bookingThunks';
-import { useSlots } from './useSlots';
 
 /** True for a refusal that choosing another slot resolves. */
 function isSlotRefusal(code: ApiErrorCode): boolean {

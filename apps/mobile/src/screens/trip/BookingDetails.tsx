@@ -10,12 +10,12 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SlotTimeline } from './SlotTimeline';
+import { capitalize, formatDuration, useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
-import { capitalize, formatDuration, useFormatters } from '../../i18n/useFormatters';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, type ColorName } from '../../ui/theme';
-import { SlotTimeline } from './SlotTimeline';
 
 /** The lower part of the slot card: a countdown while the slot is ahead, and the outcome afterwards. */
 export function BookingDetails({ booking }: { booking: Booking }) {
@@ -74,7 +74,7 @@ function Outcome({ booking, now }: DetailsProps) {
   const { formatInstant } = useFormatters();
 
   if (booking.status === 'completed') {
-    const completedAt = formatInstant(Date.parse(booking.updatedAt), now, booking.timeZone);
+    const completedAt = formatInstant(Date.parse(booking.updatedAt), booking.timeZone);
     return <LabelledValue label={t('trip.unloaded')} value={capitalize(completedAt)} />;
   }
   if (booking.status === 'cancelled') {

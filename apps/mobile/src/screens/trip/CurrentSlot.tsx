@@ -1,12 +1,12 @@
 import type { Booking, Terminal } from '@arribo/core';
 import { useTranslation } from 'react-i18next';
 
+import { BookingDetails } from './BookingDetails';
 import { FailureBanner } from '../../components/FailureBanner';
 import { SlotCard } from '../../components/SlotCard';
 import { useFailureText } from '../../components/useFailureText';
 import { EmptyState } from '../../ui/EmptyState';
 import { CalendarPlusIcon } from '../../ui/icons';
-import { BookingDetails } from './BookingDetails';
 
 interface CurrentSlotProps {
   currentBooking: Booking | null;

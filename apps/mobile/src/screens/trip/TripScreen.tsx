@@ -2,6 +2,11 @@ import { getAssignedBooking } from '@arribo/core';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, RefreshControl } from 'react-native';
 
+import { CurrentSlot } from './CurrentSlot';
+import { ReceiptLink } from './ReceiptLink';
+import { TripActions } from './TripActions';
+import { TripSummary } from './TripSummary';
+import { useTrip } from './useTrip';
 import { CacheBanner } from '../../components/CacheBanner';
 import { FailureBanner } from '../../components/FailureBanner';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
@@ -15,11 +20,6 @@ import { ScrollContent } from '../../ui/ScrollContent';
 import { Skeleton } from '../../ui/Skeleton';
 import { radii, useColors } from '../../ui/theme';
 import { Toast } from '../../ui/Toast';
-import { CurrentSlot } from './CurrentSlot';
-import { ReceiptLink } from './ReceiptLink';
-import { TripActions } from './TripActions';
-import { TripSummary } from './TripSummary';
-import { useTrip } from './useTrip';
 
 export function TripScreen({ navigation, route }: StackScreenProps<'Trip'>) {
   const { t } = useTranslation();

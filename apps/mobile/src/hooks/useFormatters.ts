@@ -6,6 +6,8 @@ import { es } from 'date-fns/locale/es';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 
+import { useNow } from './useNow';
+
 const DATE_PATTERNS = {
   weekday: 'EEE',
   weekdayInitial: 'EEEEE',
@@ -20,9 +22,10 @@ export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-/** Returns date and duration formatters for the app's language. */
+/** Returns date formatters for the app's language and the current time. */
 export function useFormatters() {
   const { t, i18n } = useTranslation();
+  const now = useNow();
   const locale = i18n.language === 'es' ? es : enUS;
 
   function formatDate(date: LocalDate, pattern: keyof typeof DATE_PATTERNS = 'withWeekday'): string {
@@ -30,22 +33,22 @@ export function useFormatters() {
   }
 
   /** Returns "today", "tomorrow" or "yesterday", or null for any other date. */
-  function getRelativeDayName(date: LocalDate, today: LocalDate): string | null {
+  function getRelativeDayName(date: LocalDate, timeZone: string): string | null {
+    const today = getLocalDate(now, timeZone);
     if (date === today) return t('dates.today');
     if (date === addLocalDays(today, 1)) return t('dates.tomorrow');
     return date === addLocalDays(today, -1) ? t('dates.yesterday') : null;
   }
 
-  function formatRelativeDate(date: LocalDate, today: LocalDate): string {
-    return getRelativeDayName(date, today) ?? formatDate(date);
+  function formatRelativeDate(date: LocalDate, timeZone: string): string {
+    return getRelativeDayName(date, timeZone) ?? formatDate(date);
   }
 
   /** Formats the time of day in `timeZone`, after the date unless that is today. */
-  function formatInstant(instant: Instant, now: Instant, timeZone: string): string {
+  function formatInstant(instant: Instant, timeZone: string): string {
     const date = getLocalDate(instant, timeZone);
-    const today = getLocalDate(now, timeZone);
     const time = formatLocalTime(instant, timeZone);
-    return date === today ? time : `${formatRelativeDate(date, today)}, ${time}`;
+    return date === getLocalDate(now, timeZone) ? time : `${formatRelativeDate(date, timeZone)}, ${time}`;
   }
 
   return { formatDate, getRelativeDayName, formatRelativeDate, formatInstant };

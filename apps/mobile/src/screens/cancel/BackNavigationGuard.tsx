@@ -8,16 +8,21 @@ import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
 // The header button and Android's back button dispatch GO_BACK; the iOS back gesture dispatches POP.
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
-/** Asks before going back discards a typed note. */
-export function DiscardNoteGuard({ hasUnsentNote }: { hasUnsentNote: boolean }) {
+interface BackNavigationGuardProps {
+  hasUnsentNote: boolean;
+  isSubmitting: boolean;
+}
+
+/** Asks before going back discards a typed note, and ignores going back until a pending request has its answer. */
+export function BackNavigationGuard({ hasUnsentNote, isSubmitting }: BackNavigationGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasUnsentNote, ({ data: { action } }) => {
+  usePreventRemove(hasUnsentNote || isSubmitting, ({ data: { action } }) => {
     Keyboard.dismiss();
-    if (BACK_ACTION_TYPES.includes(action.type)) setBlockedAction(action);
-    else navigation.dispatch(action);
+    if (!BACK_ACTION_TYPES.includes(action.type)) navigation.dispatch(action);
+    else if (!isSubmitting) setBlockedAction(action);
   });
 
   if (!blockedAction) return null;
