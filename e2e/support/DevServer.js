@@ -26,7 +26,16 @@ class DevServer {
     });
     this.url = await readServerUrl(this.process);
     this.process.stdout.resume();
-    this.http = axios.create({ baseURL: this.url });
+    this.http = this.createHttpClient();
+  }
+
+  /** Creates a client whose errors include the response's body. */
+  createHttpClient(headers) {
+    const http = axios.create({ baseURL: this.url, headers });
+    http.interceptors.response.use(null, ({ config, message, response }) => {
+      throw new Error(`${config.method} ${config.url}: ${message}: ${JSON.stringify(response?.data)}`);
+    });
+    return http;
   }
 
   async stop() {

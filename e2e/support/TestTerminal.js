@@ -1,5 +1,3 @@
-const axios = require('axios');
-
 const TAXPAYER_ID = '20-28765432-5';
 const OTHER_TAXPAYER_ID = '30-71234567-1';
 const CTG = '10100020003';
@@ -14,7 +12,7 @@ class TestTerminal {
 
   constructor(server, { id, apiKey }) {
     this.id = id;
-    this.http = axios.create({ baseURL: server.url, headers: { Authorization: `Bearer ${apiKey}` } });
+    this.http = server.createHttpClient({ Authorization: `Bearer ${apiKey}` });
     this.nextCtg = 20100000001;
   }
 

@@ -18,7 +18,7 @@ interface DetailRowProps {
 /** A label and its value. A value that does not fit beside the label moves below it. */
 export function DetailRow({ icon, label, value, children }: DetailRowProps) {
   return (
-    <Row accessible isSpread wraps style={styles.row}>
+    <Row accessible isSpread wraps gap={2} style={styles.row}>
       <Row gap={10}>
         <Icon icon={icon} size={18} color="textSecondary" />
         <Text color="textSecondary">{label}</Text>
@@ -29,6 +29,7 @@ export function DetailRow({ icon, label, value, children }: DetailRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.touchTarget, alignContent: 'center', rowGap: 4, paddingVertical: 10 },
-  value: { flexShrink: 1 },
+  row: { minHeight: sizes.touchTarget, alignContent: 'center', paddingVertical: 10 },
+  // The padding aligns a wrapped value with the label's text.
+  value: { flexShrink: 1, paddingLeft: 28 },
 });

@@ -175,7 +175,7 @@ export const en = {
       unreachable: 'You cannot arrive in time on this day',
       closed: 'No slots on this day',
     },
-    firstAvailableDay: 'The first free place is {{day}}, {{times}}.',
+    firstAvailableDay: 'First free place:\n{{day}}, {{times}}',
     emptyWeek: {
       title: 'No free slots this week',
       message: 'Places open up when other trucks cancel. Check again soon.',

@@ -1,7 +1,8 @@
 import { formatPlate, formatSlotTimes, getSlotPhase } from '@arribo/core';
+import { useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { BackNavigationGuard } from './BackNavigationGuard';
 import { NoteField, type CancelFormValues } from './NoteField';
@@ -26,7 +27,7 @@ import {
 import { RadioOption } from '../../ui/RadioOption';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
-import { ScrollContent } from '../../ui/ScrollContent';
+import { ScrollContent, type ScrollContentRef } from '../../ui/ScrollContent';
 import { Text } from '../../ui/Text';
 
 const REASON_OPTIONS = [
@@ -40,6 +41,7 @@ const REASON_OPTIONS = [
 export function CancelScreen({ navigation, route }: StackScreenProps<'Cancel'>) {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormatters();
+  const scrollRef = useRef<ScrollContentRef>(null);
   const now = useNow();
   const { booking, taxpayerId } = route.params;
   const { tripId, slot } = booking;
@@ -86,7 +88,7 @@ export function CancelScreen({ navigation, route }: StackScreenProps<'Cancel'>) 
       }
       footer={footer}
     >
-      <ScrollContent>
+      <ScrollContent ref={scrollRef}>
         <Text role="heading" variant="label">
           {t('cancel.question')}
         </Text>
@@ -101,7 +103,11 @@ export function CancelScreen({ navigation, route }: StackScreenProps<'Cancel'>) 
             />
           ))}
         </Card>
-        {requiresNote && <NoteField control={control} />}
+        {requiresNote && (
+          <View onLayout={() => scrollRef.current?.scrollToEnd({ animated: false })}>
+            <NoteField control={control} />
+          </View>
+        )}
         {!isRefusedByCutoff && (
           <Banner
             tone={hint === 'hint' ? 'neutral' : 'warning'}

@@ -22,8 +22,12 @@ export function BookingCard({ booking, onPress }: { booking: Booking; onPress():
       <Card>
         <View style={styles.content}>
           <Row>
-            <Row wraps style={styles.slot}>
-              <Text variant="rowTitle" color={isCancelledOrReplaced ? 'textSecondary' : 'textPrimary'}>
+            <Row wraps gap={0} style={styles.slot}>
+              <Text
+                variant="rowTitle"
+                color={isCancelledOrReplaced ? 'textSecondary' : 'textPrimary'}
+                style={styles.times}
+              >
                 {formatSlotTimes(booking.slot)}
               </Text>
               <Text variant="caption" color="textSecondary">
@@ -61,6 +65,7 @@ export function BookingCardSkeleton() {
 
 const styles = StyleSheet.create({
   content: { gap: 10, marginRight: -4, paddingVertical: 14 },
-  slot: { flex: 1, alignItems: 'baseline', rowGap: 0 },
+  slot: { flex: 1, alignItems: 'baseline' },
+  times: { marginRight: 8 },
   terminal: { flex: 1 },
 });

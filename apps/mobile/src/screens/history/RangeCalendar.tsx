@@ -1,6 +1,6 @@
 import { addLocalMonths, listMonthWeeks, type DateRange, type LocalDate } from '@arribo/core';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { capitalize, useFormatters } from '../../hooks/useFormatters';
 import { IconButton } from '../../ui/IconButton';
@@ -10,7 +10,10 @@ import { Text } from '../../ui/Text';
 import { COMPACT_FONT_SCALE, createThemedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
-const DAY_HEIGHT = 42;
+const DAY_HEIGHT = 44;
+// On a short screen, shorter rows keep the sheet's button in view.
+const SHORT_SCREEN_HEIGHT = 700;
+const SHORT_DAY_HEIGHT = 34;
 
 interface RangeCalendarProps {
   range: DateRange;
@@ -24,6 +27,7 @@ export function RangeCalendar({ range, visibleDate, onChangeMonth, onSelectDate 
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const styles = useStyles();
+  const dayHeight = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? SHORT_DAY_HEIGHT : DAY_HEIGHT;
   const weeks = listMonthWeeks(visibleDate);
 
   function renderDay({ date, isInMonth }: { date: LocalDate; isInMonth: boolean }) {
@@ -38,7 +42,13 @@ export function RangeCalendar({ range, visibleDate, onChangeMonth, onSelectDate 
         aria-selected={isInRange}
         hitSlop={{ top: 3, bottom: 3 }}
         onPress={() => onSelectDate(date)}
-        style={[styles.day, isInRange && styles.dayInRange, isFirst && styles.firstDay, isLast && styles.lastDay]}
+        style={[
+          styles.day,
+          { height: dayHeight },
+          isInRange && styles.dayInRange,
+          isFirst && styles.firstDay,
+          isLast && styles.lastDay,
+        ]}
       >
         <Text
           variant={isInMonth ? 'bodyStrong' : 'body'}
@@ -87,7 +97,7 @@ export function RangeCalendar({ range, visibleDate, onChangeMonth, onSelectDate 
 const useStyles = createThemedStyles((colors) => ({
   calendar: { gap: 4 },
   weekday: { flex: 1, paddingVertical: 4, textAlign: 'center' },
-  day: { flex: 1, height: DAY_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  day: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   dayInRange: { backgroundColor: colors.surfaceMuted },
   firstDay: {
     borderTopLeftRadius: DAY_HEIGHT / 2,

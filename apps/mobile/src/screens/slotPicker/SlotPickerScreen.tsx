@@ -41,7 +41,12 @@ export function SlotPickerScreen({ navigation, route }: StackScreenProps<'SlotPi
           title={t('slotPicker.title')}
           subtitle={t('slotPicker.step', { terminal: cachedTrip.terminal.name })}
           onBack={navigation.goBack}
-          trailing={isLive && <Badge label={t('slotPicker.live')} tone="success" hasDot />}
+          trailing={
+            // The badge keeps its space, so that the list does not move under a finger when it appears.
+            <View aria-hidden={!isLive} style={!isLive && styles.invisible}>
+              <Badge label={t('slotPicker.live')} tone="success" hasDot />
+            </View>
+          }
         />
       }
     >
@@ -92,4 +97,7 @@ export function SlotPickerScreen({ navigation, route }: StackScreenProps<'SlotPi
   );
 }
 
-const styles = StyleSheet.create({ banner: { paddingHorizontal: sizes.gutter, paddingTop: 4, paddingBottom: 8 } });
+const styles = StyleSheet.create({
+  invisible: { opacity: 0 },
+  banner: { paddingHorizontal: sizes.gutter, paddingTop: 4, paddingBottom: 8 },
+});

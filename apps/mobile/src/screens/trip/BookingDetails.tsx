@@ -10,7 +10,10 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useScaledWindowWidth } from '../../ui/useScaledWindowWidth';
 import { SlotTimeline } from './SlotTimeline';
+
+const MIN_WIDTH_FOR_DISTANCE = 390;
 import { capitalize, formatDuration, useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { Row } from '../../ui/Row';
@@ -40,6 +43,7 @@ function Countdown({ booking, now }: DetailsProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { slot, timeZone, kmRemaining } = booking;
+  const hasRoomForDistance = useScaledWindowWidth() >= MIN_WIDTH_FOR_DISTANCE;
   const phase = getSlotPhase(slot, now);
   const isInProgress = phase === 'in_progress';
 
@@ -63,7 +67,9 @@ function Countdown({ booking, now }: DetailsProps) {
         {phase === 'inside_cutoff' && (
           <LabelledValue label={t('trip.cancellation')} value={t('trip.cancellationClosed')} color="textSecondary" />
         )}
-        {kmRemaining !== null && <LabelledValue label={t('trip.distance')} value={`${kmRemaining} km`} />}
+        {kmRemaining !== null && hasRoomForDistance && (
+          <LabelledValue label={t('trip.distance')} value={`${kmRemaining} km`} />
+        )}
       </Row>
     </>
   );
