@@ -24,8 +24,9 @@ func publishSlots(ctx context.Context, tx Tx, terminal booking.Terminal, entries
 
 	hasEnded := func(slot booking.Slot) bool { return !slot.EndsAt.After(now) }
 	isProtected := func(slot booking.Slot) bool {
+		// A slot that the schedule closed stays unprotected after its end, or it would displace its own replacement.
 		// An instance whose clock is ahead may already have published the day after lastDate.
-		return slot.IsManual || slot.Booked > 0 || hasEnded(slot) || slot.Date > lastDate
+		return slot.IsManual || slot.Booked > 0 || (hasEnded(slot) && !slot.IsClosed) || slot.Date > lastDate
 	}
 	var protectedSlots, replaceableSlots []booking.Slot
 	for _, slot := range storedSlots {

@@ -210,3 +210,15 @@ func TestSlotIsEitherBookedOrClosedWhenABookingRacesItsRemoval(t *testing.T) {
 		assert.Equal(t, slot.Booked == 0, slot.IsClosed)
 	}
 }
+
+func TestRunningSlotStaysOpenAfterTheSlotThatItReplacedHasEnded(t *testing.T) {
+	f := newFixture(t)
+	f.putSchedule(wednesdayMorning)
+	replaced := f.listOpenSlots()[0]
+	f.putSchedule(newEntry(time.Wednesday, "09:00", "14:00"))
+	f.Clock.Set(replaced.EndsAt)
+
+	f.publishAll()
+
+	assert.Contains(t, f.listOpenPeriods(), "2027-03-10 09:00–14:00")
+}
