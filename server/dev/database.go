@@ -79,17 +79,12 @@ var tableNames = []string{
 	"alert_outbox", "push_subscriptions", "schedules", "bookings", "slots", "trips", "terminals",
 }
 
-// DeleteAllRows empties every table.
+// DeleteAllRows empties every table. A single transaction could deadlock with that of a disconnected client.
 func (s resettableStore) DeleteAllRows(ctx context.Context) error {
-	tx, err := s.db.BeginTx(ctx, nil)
-	if err != nil {
-		return err
-	}
-	defer tx.Rollback()
 	for _, tableName := range tableNames {
-		if _, err := tx.ExecContext(ctx, "DELETE FROM "+tableName); err != nil {
+		if _, err := s.db.ExecContext(ctx, "DELETE FROM "+tableName); err != nil {
 			return err
 		}
 	}
-	return tx.Commit()
+	return nil
 }

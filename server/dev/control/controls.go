@@ -35,8 +35,11 @@ func (c *controls) clearFaults(context.Context, struct{}) (any, error) {
 	return nil, nil
 }
 
+// resetState waits for the writes in progress, because a row inserted between two deletions violates a foreign key.
 func (c *controls) resetState(ctx context.Context, request struct{ Seed bool }) (any, error) {
-	c.faults.abortAll() // A released request could write after the reset.
+	c.faults.abortAll() // A delayed request holds resetMutex.
+	c.resetMutex.Lock()
+	defer c.resetMutex.Unlock()
 	if err := c.store.DeleteAllRows(ctx); err != nil {
 		return nil, err
 	}

@@ -8,6 +8,7 @@ import (
 	"io"
 	"net/http"
 	"net/netip"
+	"sync"
 
 	"github.com/rs/cors"
 
@@ -32,6 +33,8 @@ type controls struct {
 	sender   *fakepush.Sender
 	faults   faultList
 	requests requestLog
+	// resetMutex is held shared by each API request that can write, and exclusively by a reset.
+	resetMutex sync.RWMutex
 }
 
 // NewHandler returns the API with the controls and with CORS. Delayed requests are dropped when ctx ends.
@@ -66,6 +69,10 @@ func (c *controls) serveAPI(w http.ResponseWriter, r *http.Request) {
 	if r.Method == http.MethodOptions {
 		c.instance.API.ServeHTTP(w, r)
 		return
+	}
+	if r.Method != http.MethodGet {
+		c.resetMutex.RLock()
+		defer c.resetMutex.RUnlock()
 	}
 	route := c.instance.API.MatchRoute(r)
 	// The fault is taken first, so that a request that is listed has already consumed its fault.
