@@ -98,7 +98,7 @@ func TestCancelledBookingIsTheExpectedOneForTheNextBooking(t *testing.T) {
 // The request starts with every fault. Each step removes the one that was reported, which reveals the next.
 func TestAssignRefusalsComeInTheDocumentedOrder(t *testing.T) {
 	fixture := newFixture(t)
-	pastDate := today.AddDays(-2)
+	pastDate := today.AddDays(-1)
 	foreignSlot := fixture.AddTerminal("Puerto Las Barrancas", "UTC").CreateSlot(pastDate, "04:00", "06:00", 0)
 	request := bookingtest.NewAssignRequest(fixture.CloseTrip(fixture.CreateTrip()), booking.Slot{ID: booking.NewID()})
 	request.TaxpayerID, request.ExpectedBookingID = bookingtest.UnlistedTaxpayerID, new(booking.NewID())

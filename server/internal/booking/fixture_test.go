@@ -8,6 +8,7 @@ import (
 
 	"arribo/server/internal/booking"
 	"arribo/server/internal/bookingtest"
+	"arribo/server/internal/mysqlstore"
 	"arribo/server/internal/mysqltest"
 )
 
@@ -20,6 +21,12 @@ const (
 func newFixture(t *testing.T) *bookingtest.Fixture {
 	t.Helper()
 	return bookingtest.NewFixture(t, mysqltest.NewStore(t))
+}
+
+// newConcurrentFixture is newFixture with a pool on which transactions can overlap.
+func newConcurrentFixture(t *testing.T) *bookingtest.Fixture {
+	t.Helper()
+	return bookingtest.NewFixture(t, mysqlstore.New(mysqltest.OpenPool(t, mysqltest.NewDatabase(t), 4)))
 }
 
 // createBooking books a new trip into today's slot from 14:00 to 16:00.

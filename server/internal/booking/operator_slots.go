@@ -4,6 +4,7 @@ import (
 	"context"
 	"maps"
 	"slices"
+	"time"
 )
 
 // SlotInput is a slot as its operator sets it. Start and End are local times in the form HH:MM.
@@ -23,7 +24,7 @@ func (s *Service) PutSlots(ctx context.Context, terminalID string, inputs []Slot
 		if err != nil {
 			return err
 		}
-		if slots, err = buildSlots(terminal, inputs); err != nil {
+		if slots, err = buildSlots(terminal, inputs, s.Now()); err != nil {
 			return err
 		}
 		slotsByStart, err := loadSurroundingSlots(ctx, tx, terminalID, slots)
@@ -50,10 +51,15 @@ func (s *Service) PutSlots(ctx context.Context, terminalID string, inputs []Slot
 // formatStart returns the local date and start, which identify a slot within its terminal.
 func (p Period) formatStart() string { return string(p.Date) + " " + p.Start }
 
-func buildSlots(terminal Terminal, inputs []SlotInput) ([]Slot, error) {
+func buildSlots(terminal Terminal, inputs []SlotInput, now time.Time) ([]Slot, error) {
+	yesterday := terminal.DateOf(now).AddDays(-1) // Its last slot can still be running.
 	slots := make([]Slot, len(inputs))
 	seenStarts := map[string]bool{}
 	for index, input := range inputs {
+		if input.Date < yesterday {
+			return nil, Errorf(CodeInvalidRequest,
+				"slots.%d.date must not be before the terminal's yesterday, %s, got %s", index, yesterday, input.Date)
+		}
 		period, err := NewPeriod(input.Date, input.Start, input.End, terminal.TimeZone.Location)
 		if err != nil {
 			return nil, err

@@ -5,11 +5,10 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/errgroup"
 
 	"arribo/server/internal/booking"
 	"arribo/server/internal/bookingtest"
-	"arribo/server/internal/mysqlstore"
-	"arribo/server/internal/mysqltest"
 )
 
 func TestPutSlotsResizesTheSlotWithTheSameDateAndStart(t *testing.T) {
@@ -65,19 +64,26 @@ func TestClosedSlotCanBeOverlapped(t *testing.T) {
 	assert.Equal(t, []booking.Slot{replacement}, listSlots(t, fixture, ""))
 }
 
-func TestClosedSlotRefusesNewBookingsAndKeepsExistingOnes(t *testing.T) {
+func TestClosedSlotRefusesNewBookings(t *testing.T) {
 	fixture := newFixture(t)
-	_, existing := createBooking(fixture)
-	slot := fixture.CloseSlot(existing.Slot)
+	slot := fixture.CloseSlot(fixture.CreateSlot(today, "14:00", "16:00", 5))
 
 	_, err := fixture.Service.AssignSlot(t.Context(), bookingtest.NewAssignRequest(fixture.CreateTrip(), slot))
 
 	require.ErrorIs(t, err, booking.ErrSlotUnavailable)
+}
+
+func TestClosedSlotKeepsItsBookings(t *testing.T) {
+	fixture := newFixture(t)
+	_, existing := createBooking(fixture)
+
+	fixture.CloseSlot(existing.Slot)
+
 	assert.Equal(t, existing.Booking, fixture.GetBooking(existing.ID).Booking)
 }
 
 func TestBookingDoesNotWaitForTheTerminalLock(t *testing.T) {
-	fixture := bookingtest.NewFixture(t, mysqlstore.New(mysqltest.OpenPool(t, mysqltest.NewDatabase(t), 2)))
+	fixture := newConcurrentFixture(t)
 	request := bookingtest.NewAssignRequest(fixture.CreateTrip(), fixture.CreateSlot(today, "14:00", "16:00", 5))
 
 	err := fixture.Store.WithTx(t.Context(), func(tx booking.Tx) error {
@@ -88,4 +94,55 @@ func TestBookingDoesNotWaitForTheTerminalLock(t *testing.T) {
 	})
 
 	require.NoError(t, err)
+}
+
+func TestPutSlotsDoesNotWaitForAnImport(t *testing.T) {
+	fixture := newConcurrentFixture(t)
+	imported := booking.Trip{
+		ID: booking.NewID(), TerminalID: fixture.Terminal.ID, TripInput: bookingtest.NewTripInput(),
+		CreatedAt: fixture.Clock.Now(),
+	}
+
+	err := fixture.Store.WithTx(t.Context(), func(tx booking.Tx) error {
+		require.NoError(t, tx.UpsertTrips(t.Context(), []booking.Trip{imported}))
+		return putNightSlot(t, fixture, today)
+	})
+
+	require.NoError(t, err)
+}
+
+func TestOnlyOneOfConcurrentOverlappingSlotsIsStored(t *testing.T) {
+	fixture := newConcurrentFixture(t)
+
+	var requests errgroup.Group
+	for _, start := range []string{"14:00", "14:15", "14:30", "14:45"} {
+		requests.Go(func() error {
+			input := booking.SlotInput{Date: today, Start: start, End: "16:00", Capacity: 5}
+			_, err := fixture.Service.PutSlots(t.Context(), fixture.Terminal.ID, []booking.SlotInput{input})
+			return err
+		})
+	}
+
+	bookingtest.RequireErrorCode(t, booking.CodeSlotOverlap, requests.Wait())
+	assert.Len(t, listSlots(t, fixture, ""), 1)
+}
+
+func putNightSlot(t *testing.T, fixture *bookingtest.Fixture, date booking.Date) error {
+	t.Helper()
+	input := booking.SlotInput{Date: date, Start: "22:00", End: "02:00", Capacity: 5}
+	_, err := fixture.Service.PutSlots(t.Context(), fixture.Terminal.ID, []booking.SlotInput{input})
+	return err
+}
+
+func TestSlotOfTheTerminalsYesterdayIsAccepted(t *testing.T) {
+	fixture := newFixture(t)
+	fixture.Clock.Set(parseInstant(t, "2027-03-09T22:30:00-03:00")) // It is already 10 March in UTC.
+
+	require.NoError(t, putNightSlot(t, fixture, "2027-03-08"))
+}
+
+func TestSlotBeforeYesterdayIsRefused(t *testing.T) {
+	err := putNightSlot(t, newFixture(t), "2027-03-07")
+
+	require.EqualError(t, err, "slots.0.date must not be before the terminal's yesterday, 2027-03-08, got 2027-03-07")
 }

@@ -8,8 +8,6 @@ import (
 
 	"arribo/server/internal/booking"
 	"arribo/server/internal/bookingtest"
-	"arribo/server/internal/mysqlstore"
-	"arribo/server/internal/mysqltest"
 )
 
 func TestTruckSwapUpdatesOnlyTheAssignedBooking(t *testing.T) {
@@ -50,7 +48,7 @@ func TestCTGCreatedByAnotherTerminalDuringAnImportIsNotTakenOver(t *testing.T) {
 }
 
 func TestImportDoesNotLockUnchangedTrips(t *testing.T) {
-	fixture := bookingtest.NewFixture(t, mysqlstore.New(mysqltest.OpenPool(t, mysqltest.NewDatabase(t), 2)))
+	fixture := newConcurrentFixture(t)
 	unchanged := fixture.CreateTrip()
 	inputs := []booking.TripInput{unchanged.TripInput, bookingtest.NewTripInput()}
 

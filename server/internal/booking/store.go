@@ -50,7 +50,7 @@ type Tx interface {
 
 	InsertTerminal(ctx context.Context, terminal Terminal, apiKeyHash string) error
 	UpdateAPIKeyHash(ctx context.Context, terminalID, apiKeyHash string) error
-	// LockTerminal serialises changes to the terminal's set of slots. Bookings do not wait for this lock.
+	// LockTerminal serialises changes to the terminal's set of slots. It conflicts with no booking or import.
 	LockTerminal(ctx context.Context, id string) (Terminal, error)
 
 	LockTrip(ctx context.Context, id string) (Trip, error)

@@ -94,7 +94,7 @@ func (s *Service) ListTerminals(ctx context.Context) ([]Terminal, error) {
 func (s *Service) RotateAPIKey(ctx context.Context, terminalID string) (string, error) {
 	apiKey := GenerateAPIKey()
 	return apiKey, s.store.WithTx(ctx, func(tx Tx) error {
-		if _, err := tx.LockTerminal(ctx, terminalID); err != nil {
+		if _, err := tx.GetTerminal(ctx, terminalID); err != nil {
 			return err
 		}
 		return tx.UpdateAPIKeyHash(ctx, terminalID, hashAPIKey(apiKey))

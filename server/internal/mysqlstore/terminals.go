@@ -19,8 +19,16 @@ func (q queries) GetTerminalByAPIKeyHash(ctx context.Context, apiKeyHash string)
 	return q.selectTerminal(ctx, "api_key_hash = ?", apiKeyHash)
 }
 
+// LockTerminal locks the terminal's row in schedules, and creates it with no entries if it is missing. The row in
+// terminals cannot be the lock, because the foreign key of trips holds a shared lock on it throughout an import.
 func (t *transaction) LockTerminal(ctx context.Context, id string) (booking.Terminal, error) {
-	return t.selectTerminal(ctx, "id = ? FOR UPDATE", id)
+	terminal, err := t.GetTerminal(ctx, id)
+	if err != nil {
+		return booking.Terminal{}, err
+	}
+	_, err = t.execStatement(ctx,
+		"INSERT INTO schedules (terminal_id, entries) VALUES (?, '[]') ON DUPLICATE KEY UPDATE entries = entries", id)
+	return terminal, err
 }
 
 func (q queries) selectTerminal(ctx context.Context, condition, key string) (booking.Terminal, error) {

@@ -8,7 +8,8 @@ import (
 
 // Store persists schedules.
 type Store interface {
-	// ListScheduledTerminalIDs returns the terminals that have set a schedule, even an empty one.
+	// ListScheduledTerminalIDs returns the terminals that have set a schedule, even an empty one. It may include
+	// others, whose schedule is empty.
 	ListScheduledTerminalIDs(ctx context.Context) ([]string, error)
 	// ListScheduleEntries returns the entries in the order in which they were saved.
 	ListScheduleEntries(ctx context.Context, terminalID string) ([]Entry, error)
