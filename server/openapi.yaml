@@ -594,7 +594,8 @@ paths:
       description: |
         Upserts every slot by `date` and `start`, or none. The schedule never overwrites a slot that was set here.
         Closing a slot stops new bookings and keeps the existing ones. Open slots cannot overlap. A local time that a
-        daylight-saving change skips is a 400, and so is a new `end` for a slot that has bookings.
+        daylight-saving change skips is a 400, and so are a `date` before the terminal's yesterday and a new `end` for
+        a slot that has bookings.
       security:
         - apiKey: []
       requestBody:
@@ -898,6 +899,7 @@ components:
       type: string
       description: A UUID in lower case. The server generates version 7.
       pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$'
+      x-pattern-description: a UUID in lower case
       example: 019c9a52-7c1e-7b44-8a3f-52d1e0c6b7a9
     TaxpayerId:
       type: string
@@ -918,11 +920,13 @@ components:
       type: string
       description: A date in the terminal's time zone.
       pattern: '^\d{4}-\d{2}-\d{2}$'
+      x-pattern-description: a date in the form YYYY-MM-DD
       example: '2027-03-09'
     StartTime:
       type: string
       description: A time of day in the terminal's time zone.
       pattern: '^([01]\d|2[0-3]):[0-5]\d$'
+      x-pattern-description: a time in the form HH:MM, from 00:00 to 23:59
       example: '14:00'
     EndTime:
       type: string
@@ -930,6 +934,7 @@ components:
         A time of day in the terminal's time zone. Midnight is returned as `24:00`. An end before the start is on the
         next day.
       pattern: '^(([01]\d|2[0-3]):[0-5]\d|24:00)$'
+      x-pattern-description: a time in the form HH:MM, from 00:00 to 24:00
       example: '16:00'
     TimeZone:
       type: string
@@ -1207,6 +1212,7 @@ components:
           type: string
           description: The device's native APNs or FCM token.
           pattern: '^[!-~]+$'
+          x-pattern-description: ASCII text of at least one character, without spaces
           maxLength: 512
         platform:
           type: string

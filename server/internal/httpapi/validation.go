@@ -1,10 +1,14 @@
 package httpapi
 
 import (
+	"bytes"
 	"cmp"
 	"encoding/json"
 	"errors"
+	"fmt"
+	"io"
 	"net/http"
+	"reflect"
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -31,10 +35,37 @@ func validateRequest(r *http.Request, route route) error {
 	if body.Content.Get(r.Header.Get("Content-Type")) == nil {
 		return booking.Errorf(booking.CodeInvalidRequest, "Content-Type must be application/json")
 	}
+	content, err := io.ReadAll(r.Body)
+	if err != nil {
+		return describeInvalidInput("body", err)
+	}
+	if err := checkJSONSyntax(content); err != nil {
+		return booking.Errorf(booking.CodeInvalidRequest, "body is not valid JSON: %v", err)
+	}
+	r.Body = io.NopCloser(bytes.NewReader(content))
 	if err := openapi3filter.ValidateRequestBody(r.Context(), input, body); err != nil {
 		return describeInvalidInput("body", err)
 	}
 	return nil
+}
+
+// checkJSONSyntax accepts one JSON value or no content. Its error gives a position, from 1, and quotes no input.
+func checkJSONSyntax(content []byte) error {
+	if len(content) == 0 || json.Valid(content) {
+		return nil
+	}
+	decoder := json.NewDecoder(bytes.NewReader(content))
+	err := decoder.Decode(new(json.RawMessage))
+	syntaxErr, isSyntaxError := errors.AsType[*json.SyntaxError](err)
+	switch {
+	case bytes.HasPrefix(content, []byte(byteOrderMark)):
+		return errors.New("it starts with a byte order mark")
+	case isSyntaxError:
+		return fmt.Errorf("byte %d is unexpected", syntaxErr.Offset)
+	case err != nil:
+		return errors.New("it ends before its value is complete")
+	}
+	return fmt.Errorf("text follows the value that ends at byte %d", decoder.InputOffset())
 }
 
 // describeInvalidInput names the offending field. It never uses err's own text, which quotes the input.
@@ -44,7 +75,15 @@ func describeInvalidInput(inputName string, err error) error {
 	}
 	if schemaErr, ok := errors.AsType[*openapi3.SchemaError](err); ok {
 		field := cmp.Or(strings.Join(schemaErr.JSONPointer(), "."), inputName)
+		form, isDescribed := schemaErr.Schema.Extensions["x-pattern-description"]
+		if isDescribed && schemaErr.SchemaField == "pattern" {
+			return booking.Errorf(booking.CodeInvalidRequest, "%s must be %s", field, form)
+		}
 		return booking.Errorf(booking.CodeInvalidRequest, "%s: %s", field, schemaErr.Reason)
+	}
+	// The validator accepts 5.0 and 5e0 as integers, and encoding/json does not.
+	if typeErr, ok := errors.AsType[*json.UnmarshalTypeError](err); ok && typeErr.Type.Kind() == reflect.Int {
+		return booking.Errorf(booking.CodeInvalidRequest, "%s must be an integer without a fraction or exponent", inputName)
 	}
 	if errors.Is(err, openapi3filter.ErrInvalidRequired) {
 		return booking.Errorf(booking.CodeInvalidRequest, "%s is required", inputName)
