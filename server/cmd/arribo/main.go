@@ -31,6 +31,7 @@ type environment struct {
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	context.AfterFunc(ctx, stop) // A second signal ends the process at once.
 	err := runCommand(ctx, os.Args[1:], os.Environ(), os.Stdout)
 	stop()
 	if err != nil {

@@ -7,7 +7,7 @@ import (
 )
 
 type migrateCommand struct {
-	Force *int `placeholder:"VERSION" help:"After a failed migration, record VERSION (-1 for none) as the last one applied."`
+	Force *int `placeholder:"VERSION" help:"After a failed migration, record VERSION (0 for none) as the last one applied."`
 }
 
 func (c migrateCommand) Run(env environment) error {

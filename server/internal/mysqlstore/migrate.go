@@ -8,6 +8,7 @@ import (
 
 	"github.com/go-sql-driver/mysql"
 	"github.com/golang-migrate/migrate/v4"
+	"github.com/golang-migrate/migrate/v4/database"
 	migratemysql "github.com/golang-migrate/migrate/v4/database/mysql"
 	"github.com/golang-migrate/migrate/v4/source"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
@@ -17,9 +18,9 @@ import (
 
 var errNotMigrated = errors.New("the database is not migrated; run `arribo migrate`")
 
-// Migrate applies the pending migrations.
+// Migrate applies the pending migrations. A schema that is newer than this binary has none.
 func Migrate(databaseURL string) error {
-	err := runMigrator(databaseURL, (*migrate.Migrate).Up)
+	err := runMigrator(databaseURL, applyPendingMigrations)
 	if dirtyErr, ok := errors.AsType[migrate.ErrDirty](err); ok {
 		return newFailedMigrationError(dirtyErr.Version)
 	}
@@ -29,8 +30,34 @@ func Migrate(databaseURL string) error {
 	return err
 }
 
-// ForceVersion records version as the last applied migration, without running any. Version -1 means none.
+func applyPendingMigrations(migrator *migrate.Migrate) error {
+	latestVersion, err := findLatestVersion()
+	if err != nil {
+		return err
+	}
+	version, isDirty, err := migrator.Version()
+	if err != nil && !errors.Is(err, migrate.ErrNilVersion) {
+		return err
+	}
+	// Up fails on a version for which it has no file.
+	if int(version) > latestVersion && !isDirty {
+		return nil
+	}
+	return migrator.Up()
+}
+
+// ForceVersion records version as the last applied migration, without running any. Version 0 means none.
 func ForceVersion(databaseURL string, version int) error {
+	latestVersion, err := findLatestVersion()
+	if err != nil {
+		return err
+	}
+	if version < 0 || version > latestVersion {
+		return fmt.Errorf("version must be between 0 and %d, got %d", latestVersion, version)
+	}
+	if version == 0 {
+		version = database.NilVersion
+	}
 	return runMigrator(databaseURL, func(migrator *migrate.Migrate) error { return migrator.Force(version) })
 }
 

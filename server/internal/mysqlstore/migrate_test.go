@@ -61,3 +61,24 @@ func TestUnknownURLParameterIsNamedAsTheCause(t *testing.T) {
 		require.ErrorContains(t, checkReadiness(t, databaseURL+query), "unknown parameter")
 	}
 }
+
+func TestMigrateAcceptsANewerSchema(t *testing.T) {
+	require.NoError(t, mysqlstore.Migrate(newDatabaseWithMigrationState(t, "version = version + 1")))
+}
+
+func TestForcedVersionZeroLetsEveryMigrationRun(t *testing.T) {
+	databaseURL := mysqltest.NewEmptyDatabase(t)
+
+	require.NoError(t, mysqlstore.ForceVersion(databaseURL, 0))
+
+	require.NoError(t, mysqlstore.Migrate(databaseURL))
+	require.NoError(t, checkReadiness(t, databaseURL))
+}
+
+func TestUnknownVersionCannotBeForced(t *testing.T) {
+	databaseURL := mysqltest.NewEmptyDatabase(t)
+
+	for _, version := range []int{-1, 9999} {
+		require.ErrorContains(t, mysqlstore.ForceVersion(databaseURL, version), "version must be between 0 and")
+	}
+}
