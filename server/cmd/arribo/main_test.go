@@ -3,14 +3,9 @@ package main
 import (
 	"bytes"
 	"context"
-	"crypto/x509"
 	"encoding/json"
-	"encoding/pem"
 	"net/http"
-	"net/http/httptest"
 	"net/url"
-	"os"
-	"path/filepath"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -84,26 +79,13 @@ func TestCommandsNameAnIncompleteDatabaseURL(t *testing.T) {
 	}
 }
 
-func writePEMFile(t *testing.T, blockType string, data []byte) string {
-	t.Helper()
-	path := filepath.Join(t.TempDir(), "file.pem")
-	require.NoError(t, os.WriteFile(path, pem.EncodeToMemory(&pem.Block{Type: blockType, Bytes: data}), 0o600))
-	return path
-}
-
 func TestServeUsesTheConfiguredCertificate(t *testing.T) {
-	// httptest supplies a loopback certificate and a client that trusts it.
-	certificateSource := httptest.NewTLSServer(nil)
-	defer certificateSource.Close()
-	key, err := x509.MarshalPKCS8PrivateKey(certificateSource.TLS.Certificates[0].PrivateKey)
-	require.NoError(t, err)
+	certFile, keyFile, httpClient := apitest.WriteKeyPair(t)
 
-	client := apitest.NewClient(t, "https://"+startServer(t,
-		"DATABASE_URL="+mysqltest.NewDatabase(t),
-		"TLS_CERT_FILE="+writePEMFile(t, "CERTIFICATE", certificateSource.Certificate().Raw),
-		"TLS_KEY_FILE="+writePEMFile(t, "PRIVATE KEY", key)))
+	address := startServer(t, "DATABASE_URL="+mysqltest.NewDatabase(t), "TLS_CERT_FILE="+certFile, "TLS_KEY_FILE="+keyFile)
 
-	client.HTTPClient = certificateSource.Client()
+	client := apitest.NewClient(t, "https://"+address)
+	client.HTTPClient = httpClient
 	client.Get("/readyz").RequireStatus(t, http.StatusOK)
 }
 

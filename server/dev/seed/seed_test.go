@@ -93,6 +93,6 @@ func TestSeedingAgainDaysLaterRefillsTheWeek(t *testing.T) {
 			require.NoError(t, err)
 			assert.Len(t, slots, 12)
 		}
-		mysqltest.RequireConsistentBookings(t, db)
+		require.NoError(t, mysqltest.CheckInvariants(t.Context(), db))
 	}
 }

@@ -121,6 +121,6 @@ func TestAnySequenceOfRequestsMatchesTheModel(t *testing.T) {
 		for _, expected := range model.bookings {
 			require.Equal(t, expected.Status, fixture.GetBooking(expected.ID).Status)
 		}
-		mysqltest.RequireConsistentBookings(t, db)
+		require.NoError(t, mysqltest.CheckInvariants(t.Context(), db))
 	})
 }

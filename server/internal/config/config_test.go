@@ -1,17 +1,13 @@
 package config_test
 
 import (
-	"crypto/x509"
-	"encoding/pem"
-	"net/http/httptest"
 	"net/netip"
-	"os"
-	"path/filepath"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"arribo/server/internal/apitest"
 	"arribo/server/internal/config"
 )
 
@@ -19,23 +15,6 @@ const databaseURL = "mysql://arribo:s3cret@127.0.0.1:3306/arribo"
 
 func loadWith(settings ...string) (config.Config, error) {
 	return config.Load(append(settings, "DATABASE_URL="+databaseURL))
-}
-
-// writeKeyPair writes the certificate and key of net/http/httptest.
-func writeKeyPair(t *testing.T) (certFile, keyFile string) {
-	t.Helper()
-	server := httptest.NewTLSServer(nil)
-	defer server.Close()
-	key, err := x509.MarshalPKCS8PrivateKey(server.TLS.Certificates[0].PrivateKey)
-	require.NoError(t, err)
-	return writePEM(t, "CERTIFICATE", server.Certificate().Raw), writePEM(t, "PRIVATE KEY", key)
-}
-
-func writePEM(t *testing.T, blockType string, content []byte) string {
-	t.Helper()
-	path := filepath.Join(t.TempDir(), "file.pem")
-	require.NoError(t, os.WriteFile(path, pem.EncodeToMemory(&pem.Block{Type: blockType, Bytes: content}), 0o600))
-	return path
 }
 
 func TestLoadAppliesDefaults(t *testing.T) {
@@ -61,7 +40,7 @@ func TestLoadTreatsAnEmptySettingAsUnset(t *testing.T) {
 }
 
 func TestLoadReadsEverySetting(t *testing.T) {
-	certFile, keyFile := writeKeyPair(t)
+	certFile, keyFile, _ := apitest.WriteKeyPair(t)
 
 	actual, err := loadWith(
 		"HTTP_ADDR=127.0.0.1:8443",
@@ -126,7 +105,7 @@ func TestLoadNamesTheInvalidSetting(t *testing.T) {
 }
 
 func TestLoadRefusesSwappedTLSFiles(t *testing.T) {
-	certFile, keyFile := writeKeyPair(t)
+	certFile, keyFile, _ := apitest.WriteKeyPair(t)
 	_, err := loadWith("TLS_CERT_FILE="+keyFile, "TLS_KEY_FILE="+certFile)
 	assert.ErrorContains(t, err, "must name a PEM certificate and its key")
 }

@@ -7,6 +7,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"arribo/server/internal/booking"
 	"arribo/server/internal/mysqlstore"
@@ -41,12 +42,12 @@ func (s *testServer) runRace(t *testing.T, clientCount int, runClient func(r *ra
 	}
 	close(start)
 	clients.Wait()
-	mysqltest.RequireConsistentBookings(t, s.db)
+	require.NoError(t, mysqltest.CheckInvariants(t.Context(), s.db))
 	return r.countByStatus
 }
 
-// post returns the id in the response, or "" for a refusal.
-func (r *race) post(clientIndex int, path string, body object) string {
+// postJSON returns the id in the response, or "" for a refusal.
+func (r *race) postJSON(clientIndex int, path string, body object) string {
 	response, err := r.instances[clientIndex%len(r.instances)].TrySend(http.MethodPost, path, body)
 	assert.NoError(r.t, err)
 	var resource struct{ ID string }
@@ -57,12 +58,12 @@ func (r *race) post(clientIndex int, path string, body object) string {
 	return resource.ID
 }
 
-func TestTwoHundredTripsRacingForFivePlacesMakeFiveBookings(t *testing.T) {
+func TestTwoHundredTripsRacingForACapacityOfFiveMakeFiveBookings(t *testing.T) {
 	server := startServer(t)
 	trips, slot := server.CreateTrips(200), server.CreateSlot(today, "14:00", "16:00", 5)
 
 	countByStatus := server.runRace(t, len(trips), func(r *race, index int) {
-		r.post(index, "/bookings", newBookingBody(trips[index], slot))
+		r.postJSON(index, "/bookings", newBookingBody(trips[index], slot))
 	})
 
 	assert.Equal(t, map[int]int{http.StatusCreated: 5, http.StatusConflict: 195}, countByStatus)
@@ -79,9 +80,9 @@ func TestOppositeChangesMixedWithCancelsKeepEveryBookedCount(t *testing.T) {
 
 	countByStatus := server.runRace(t, tripCount, func(r *race, index int) {
 		for round := range roundCount {
-			bookingID := r.post(index, "/bookings", newBookingBody(trips[index], slots[(index+round)%2]))
+			bookingID := r.postJSON(index, "/bookings", newBookingBody(trips[index], slots[(index+round)%2]))
 			if (index+round)%3 == 0 {
-				r.post(index, "/bookings/"+bookingID+"/cancel", newCancelBody())
+				r.postJSON(index, "/bookings/"+bookingID+"/cancel", newCancelBody())
 			}
 		}
 	})
@@ -95,7 +96,7 @@ func TestConcurrentRetriesMakeOneBooking(t *testing.T) {
 	body := newBookingBody(server.CreateTrip(), server.CreateSlot(today, "14:00", "16:00", 1))
 	body["expectedBookingId"] = ""
 
-	countByStatus := server.runRace(t, 20, func(r *race, index int) { r.post(index, "/bookings", body) })
+	countByStatus := server.runRace(t, 20, func(r *race, index int) { r.postJSON(index, "/bookings", body) })
 
 	assert.Equal(t, map[int]int{http.StatusCreated: 1, http.StatusOK: 19}, countByStatus)
 }
@@ -104,7 +105,7 @@ func TestConcurrentCancelsReleaseTheSlotOnce(t *testing.T) {
 	server := startServer(t)
 	kept, path := server.createBooking(), "/bookings/"+server.createBooking().ID+"/cancel"
 
-	countByStatus := server.runRace(t, 20, func(r *race, index int) { r.post(index, path, newCancelBody()) })
+	countByStatus := server.runRace(t, 20, func(r *race, index int) { r.postJSON(index, path, newCancelBody()) })
 
 	assert.Equal(t, map[int]int{http.StatusOK: 20}, countByStatus)
 	assert.Equal(t, 1, server.GetSlot(kept.SlotID).Booked)
