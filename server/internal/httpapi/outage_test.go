@@ -10,6 +10,7 @@ import (
 
 	"github.com/stretchr/testify/require"
 
+	"arribo/server/internal/apitest"
 	"arribo/server/internal/mysqlstore"
 	"arribo/server/internal/mysqltest"
 )
@@ -92,6 +93,11 @@ func TestBookingIsUnavailableDuringAnOutageAndSucceedsAfterIt(t *testing.T) {
 			proxied.Send(http.MethodPost, "/bookings", body).RequireError(t, http.StatusServiceUnavailable, "service_unavailable")
 
 			proxy.setState(databaseUp)
+			// A connection attempt that the pool started during the outage can still fail one request.
+			apitest.WaitUntil(t, func() bool {
+				response, err := proxied.TrySend(http.MethodGet, "/readyz", nil)
+				return err == nil && response.Status == http.StatusOK
+			})
 			proxied.postBooking(t, body)
 		})
 	}
