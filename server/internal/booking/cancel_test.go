@@ -12,7 +12,7 @@ import (
 	"arribo/server/internal/bookingtest"
 )
 
-func TestCancelReleasesTheSlotAndStaysTheCurrentBooking(t *testing.T) {
+func TestCancelledBookingReleasesItsSlot(t *testing.T) {
 	fixture := newFixture(t)
 	_, created := createBooking(fixture)
 
@@ -21,7 +21,15 @@ func TestCancelReleasesTheSlotAndStaysTheCurrentBooking(t *testing.T) {
 	stored := fixture.GetBooking(created.ID)
 	assert.Equal(t, booking.StatusCancelled, stored.Status)
 	assert.Zero(t, stored.Slot.Booked)
-	assert.Equal(t, created.ID, stored.Trip.CurrentBookingID)
+}
+
+func TestCancelledBookingStaysTheCurrentOne(t *testing.T) {
+	fixture := newFixture(t)
+	_, created := createBooking(fixture)
+
+	fixture.CancelBooking(created.ID)
+
+	assert.Equal(t, created.ID, fixture.GetBooking(created.ID).Trip.CurrentBookingID)
 }
 
 func TestRepeatedCancelChangesNothing(t *testing.T) {

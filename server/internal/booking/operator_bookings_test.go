@@ -9,7 +9,7 @@ import (
 	"arribo/server/internal/bookingtest"
 )
 
-func TestCompleteClosesTheTripAndKeepsTheBookedCount(t *testing.T) {
+func TestCompletedBookingClosesItsTrip(t *testing.T) {
 	fixture := newFixture(t)
 	_, created := createBooking(fixture)
 
@@ -18,7 +18,15 @@ func TestCompleteClosesTheTripAndKeepsTheBookedCount(t *testing.T) {
 	stored := fixture.GetBooking(created.ID)
 	assert.Equal(t, booking.StatusCompleted, stored.Status)
 	assert.False(t, stored.Trip.IsOpen)
-	assert.Equal(t, 1, stored.Slot.Booked)
+}
+
+func TestCompletedBookingStaysInTheBookedCount(t *testing.T) {
+	fixture := newFixture(t)
+	_, created := createBooking(fixture)
+
+	fixture.CompleteBooking(created.ID)
+
+	assert.Equal(t, 1, fixture.GetSlot(created.SlotID).Booked)
 }
 
 func TestRepeatedCompleteChangesNothing(t *testing.T) {

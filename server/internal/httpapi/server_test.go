@@ -36,12 +36,19 @@ func (panickingStore) ListOpenTripsByPlate(_ context.Context, plate string) ([]b
 	panic("unexpected plate " + plate)
 }
 
-func TestPanicIsAnsweredAndLoggedWithoutItsValue(t *testing.T) {
-	server := startServer(t, func(options *app.Options) { options.Store = panickingStore{options.Store} })
+func usePanickingStore(options *app.Options) { options.Store = panickingStore{options.Store} }
 
-	response := server.Get("/trips" + taxpayerQuery + "&plate=AB123CD")
+func TestPanicIsAnsweredAsAnInternalError(t *testing.T) {
+	response := startServer(t, usePanickingStore).Get("/trips" + taxpayerQuery + "&plate=AB123CD")
 
 	response.RequireError(t, http.StatusInternalServerError, "internal_error")
+}
+
+func TestPanicIsLoggedWithoutItsValue(t *testing.T) {
+	server := startServer(t, usePanickingStore)
+
+	server.Get("/trips" + taxpayerQuery + "&plate=AB123CD")
+
 	assert.Contains(t, server.logs.String(), "ListOpenTripsByPlate")
 	assert.NotContains(t, server.logs.String(), "AB123CD")
 }
