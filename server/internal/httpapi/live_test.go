@@ -15,8 +15,7 @@ import (
 
 func (s *testServer) watchSlots(t *testing.T) *websocket.Conn {
 	t.Helper()
-	socketURL := strings.Replace(s.BaseURL, "http", "ws", 1) + "/terminals/" + s.Terminal.ID + "/slots/live"
-	connection, response, err := websocket.DefaultDialer.Dial(socketURL, http.Header{"Accept-Encoding": {"gzip"}})
+	connection, response, err := websocket.DefaultDialer.Dial(s.buildLiveURL(), http.Header{"Accept-Encoding": {"gzip"}})
 	require.NoError(t, err)
 	response.Body.Close()
 	t.Cleanup(func() { connection.Close() })
@@ -24,11 +23,26 @@ func (s *testServer) watchSlots(t *testing.T) *websocket.Conn {
 	return connection
 }
 
+func (s *testServer) buildLiveURL() string {
+	return strings.Replace(s.BaseURL, "http", "ws", 1) + "/terminals/" + s.Terminal.ID + "/slots/live"
+}
+
 func readLiveSlots(t *testing.T, connection *websocket.Conn) openapi.LiveSlotsMessage {
 	t.Helper()
 	var message openapi.LiveSlotsMessage
 	require.NoError(t, connection.ReadJSON(&message))
 	return message
+}
+
+func TestLiveSlotsNegotiateCompression(t *testing.T) {
+	dialer := websocket.Dialer{EnableCompression: true}
+
+	connection, response, err := dialer.Dial(startServer(t).buildLiveURL(), nil)
+
+	require.NoError(t, err)
+	defer connection.Close()
+	defer response.Body.Close()
+	assert.Contains(t, response.Header.Get("Sec-WebSocket-Extensions"), "permessage-deflate")
 }
 
 func TestLiveSlotsStartWithTheWholeWindow(t *testing.T) {

@@ -84,6 +84,8 @@ func (c *connection) writeSnapshot(current *snapshot) error {
 		c.config.Logger.Error("encoding slots failed", "error", err)
 		return err
 	}
+	// A partial message is a few hundred bytes, which is not worth compressing once for each connection.
+	c.socket.EnableWriteCompression(!isPartial)
 	return c.writeFrame(websocket.TextMessage, message)
 }
 

@@ -47,9 +47,10 @@ func NewHub(config Config) *Hub {
 	return &Hub{
 		config: config,
 		upgrader: websocket.Upgrader{
-			HandshakeTimeout: writeTimeout,
-			CheckOrigin:      config.CheckOrigin,
-			Error:            func(http.ResponseWriter, *http.Request, int, error) {}, // Serve returns the error.
+			EnableCompression: true,
+			HandshakeTimeout:  writeTimeout,
+			CheckOrigin:       config.CheckOrigin,
+			Error:             func(http.ResponseWriter, *http.Request, int, error) {}, // Serve returns the error.
 		},
 		closed:              make(chan struct{}),
 		freeConnectionCount: maxConnectionCount,
