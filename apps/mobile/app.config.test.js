@@ -1,7 +1,8 @@
+import createConfig from './app.config';
+
 function loadConfig(environment) {
   jest.replaceProperty(process, 'env', { ...process.env, ...environment });
-  jest.resetModules();
-  return require('./app.config').default;
+  return createConfig();
 }
 
 afterEach(() => jest.restoreAllMocks());

@@ -4,12 +4,6 @@ import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/conf
 const APPLICATION_ID = 'ar.arribo.app';
 const BRAND_COLOR = '#D62828';
 
-// Requests carry taxpayer numbers. Expo sets NODE_ENV to "production" when it bundles a release.
-const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
-if (process.env.NODE_ENV === 'production' && !apiUrl.startsWith('https://')) {
-  throw new Error(`EXPO_PUBLIC_API_URL must start with https:// in a release build, got "${apiUrl}"`);
-}
-
 /** By default Firebase registers the phone with Google at first launch, even if the user never turns alerts on. */
 const withoutFirebaseAutoInit: ConfigPlugin = (baseConfig) =>
   withAndroidManifest(baseConfig, (manifestConfig) => {
@@ -81,4 +75,11 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withoutFirebaseAutoInit(config);
+// A function, because Expo loads this module before it sets NODE_ENV for a release, and calls the function again after.
+export default function createConfig(): ExpoConfig {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+  if (process.env.NODE_ENV === 'production' && !apiUrl.startsWith('https://')) {
+    throw new Error(`EXPO_PUBLIC_API_URL must start with https:// in a release build, got "${apiUrl}"`);
+  }
+  return withoutFirebaseAutoInit({ ...config });
+}
