@@ -31,6 +31,7 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'browser', testDir: 'browser' },
+    { name: 'benchmark', testDir: 'benchmark', timeout: 120_000 },
     ...Object.entries(GALLERY_VARIANTS).map(([variant, use]) => ({
       name: `gallery-${variant}`,
       testDir: 'gallery',

@@ -21,6 +21,12 @@ test('the sample trip can be booked, changed and cancelled', async ({ app }) => 
   await expect(app.getText('Slot cancelled')).toBeVisible();
 });
 
+test('the slot picker scrolls to the first reachable slot', async ({ app }) => {
+  await app.openSlotPicker('900');
+
+  await expect(app.getText('First you can reach')).toBeInViewport();
+});
+
 test('a booking shows its alert, which opens the trip', async ({ app }) => {
   await app.openTab('Alerts');
   await app.followTaxpayerId();

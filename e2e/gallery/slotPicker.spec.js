@@ -4,12 +4,14 @@ defineRequestStates('GET /terminals/{id}/slots', (app) => app.openSlotPicker());
 
 test('list', async ({ app, strings, saveScreenshot }) => {
   await app.openSlotPicker();
+  await app.waitUntilLive();
   await saveScreenshot(strings.slotPicker.live);
 });
 
 test('current slot', async ({ app, bookTrip, strings, saveScreenshot }) => {
   await bookTrip();
   await app.openSlotPicker('50');
+  await app.waitUntilLive();
   await saveScreenshot(strings.slotPicker.live);
 });
 

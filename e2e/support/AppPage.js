@@ -74,6 +74,12 @@ class AppPage {
     await this.pressButton(this.strings.position.continue);
   }
 
+  async waitUntilLive() {
+    await expect(
+      this.page.locator('[aria-hidden="true"]').getByText(this.strings.slotPicker.live, { exact: true }),
+    ).toHaveCount(0);
+  }
+
   async confirmSlot(times) {
     await this.pressText(times);
     await this.pressButton(this.strings.slotPicker.confirm.submit);

@@ -1,5 +1,5 @@
 import { getErrorCode, type ApiErrorCode } from '@arribo/core';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 export interface SubmissionState {
   isPending: boolean;
@@ -30,5 +30,7 @@ export function useSubmission() {
     }
   }
 
-  return { isPending, errorCode, submitRequest, clearError: () => setErrorCode(null) };
+  const clearError = useCallback(() => setErrorCode(null), []);
+
+  return { isPending, errorCode, submitRequest, clearError };
 }

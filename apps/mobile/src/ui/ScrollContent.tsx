@@ -12,25 +12,25 @@ export type ScrollContentRef = KeyboardAwareScrollViewRef;
 
 interface ScrollContentProps extends Pick<ScrollViewProps, 'refreshControl'> {
   children: ReactNode;
-  gap?: number;
   ref?: Ref<ScrollContentRef>;
 }
 
-/** A screen's scrolling body, which keeps the focused field above the keyboard. */
-export function ScrollContent({ gap = 12, ...scrollProps }: ScrollContentProps) {
+/** Returns the padding of a screen's scrolling content. */
+export function useScrollContentStyle() {
   const insets = useSafeAreaInsets();
+  return { paddingHorizontal: sizes.gutter, paddingTop: 4, paddingBottom: sizes.gutter + insets.bottom };
+}
+
+/** A screen's scrolling body, which keeps the focused field above the keyboard. */
+export function ScrollContent(scrollProps: ScrollContentProps) {
+  const contentStyle = useScrollContentStyle();
   const { height } = useWindowDimensions();
   return (
     <KeyboardAwareScrollView
       {...scrollProps}
       bottomOffset={height * KEYBOARD_OFFSET_RATIO}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{
-        gap,
-        paddingHorizontal: sizes.gutter,
-        paddingTop: 4,
-        paddingBottom: sizes.gutter + insets.bottom,
-      }}
+      contentContainerStyle={[contentStyle, { gap: 12 }]}
     />
   );
 }

@@ -1,4 +1,5 @@
-import { formatSlotTimes, type SlotOption } from '@arribo/core';
+import { formatSlotTimes, type Slot, type SlotOption } from '@arribo/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,27 +9,22 @@ import { Icon } from '../../ui/Icon';
 import { ChevronRightIcon } from '../../ui/icons';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import type { Tone } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 const LOW_REMAINING_CAPACITY = 2;
 const CARD_VARIANTS = { bookable: 'outlined', unreachable: 'muted', current: 'selected' } as const;
 
-function getCapacityTone({ availability, remainingCapacity }: SlotOption): Tone {
-  if (availability === 'unreachable') return 'neutral';
-  return remainingCapacity <= LOW_REMAINING_CAPACITY ? 'warning' : 'success';
-}
-
-interface SlotRowProps {
-  option: SlotOption;
+interface SlotRowProps extends SlotOption {
   hasEnded: boolean;
   isFirstReachable: boolean;
-  onPress(): void;
+  onSelect(slot: Slot): void;
 }
 
-export function SlotRow({ option, hasEnded, isFirstReachable, onPress }: SlotRowProps) {
+/** Memoised, so that a live update renders only the rows that it changes. */
+export const SlotRow = memo(function SlotRow(props: SlotRowProps) {
   const { t } = useTranslation();
-  const { slot, availability, remainingCapacity, startedYesterday } = option;
+  const { slot, availability, remainingCapacity, startedYesterday, hasEnded, isFirstReachable, onSelect } = props;
+  const capacityTone = remainingCapacity <= LOW_REMAINING_CAPACITY ? 'warning' : 'success';
   const isUnreachable = availability === 'unreachable';
   const notes = [
     startedYesterday && t('slotPicker.startedYesterday'),
@@ -38,7 +34,7 @@ export function SlotRow({ option, hasEnded, isFirstReachable, onPress }: SlotRow
   ].filter(Boolean);
 
   return (
-    <Touchable disabled={availability !== 'bookable'} onPress={onPress}>
+    <Touchable disabled={availability !== 'bookable'} onPress={() => onSelect(slot)}>
       <Card variant={CARD_VARIANTS[availability]}>
         <Row isSpread wraps style={styles.row}>
           <View style={styles.text}>
@@ -55,7 +51,10 @@ export function SlotRow({ option, hasEnded, isFirstReachable, onPress }: SlotRow
             {availability === 'current' ? (
               <Badge label={t('slotPicker.current')} tone="info" hasDot />
             ) : (
-              <Badge label={t('slotPicker.capacity', { count: remainingCapacity })} tone={getCapacityTone(option)} />
+              <Badge
+                label={t('slotPicker.capacity', { count: remainingCapacity })}
+                tone={isUnreachable ? 'neutral' : capacityTone}
+              />
             )}
             {availability === 'bookable' && <Icon icon={ChevronRightIcon} color="textSecondary" />}
           </Row>
@@ -63,7 +62,7 @@ export function SlotRow({ option, hasEnded, isFirstReachable, onPress }: SlotRow
       </Card>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { minHeight: 58, alignContent: 'center', marginRight: -4, paddingVertical: 8 },

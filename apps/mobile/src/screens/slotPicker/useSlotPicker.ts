@@ -6,7 +6,7 @@ import {
   type LocalDate,
   type Slot,
 } from '@arribo/core';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useSlots } from './useSlots';
 import { useCachedTrip } from '../../hooks/useCachedTrip';
@@ -52,10 +52,14 @@ export function useSlotPicker({ tripId, taxpayerId, position }: RootStackParamLi
       })
     : [];
 
-  function selectSlot(slot: Slot | null) {
-    submission.clearError();
-    setSelectedSlot(slot);
-  }
+  const { clearError } = submission;
+  const selectSlot = useCallback(
+    (slot: Slot | null) => {
+      clearError();
+      setSelectedSlot(slot);
+    },
+    [clearError],
+  );
 
   function confirmSlot(slot: Slot) {
     const expectedBookingId = trip.currentBookingId ?? '';

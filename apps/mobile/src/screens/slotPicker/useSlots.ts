@@ -29,7 +29,7 @@ export function useSlots(terminalId: string) {
     ),
   );
 
-  // The socket's first message is the uncompressed week. On a slow link it must not delay the compressed request.
+  // The socket's first message repeats the week, uncompressed on iOS. On a slow link it must not delay the request.
   const shouldWatch = useCanFetch() && slotList !== null;
   useEffect(() => {
     if (!shouldWatch) return;
