@@ -10,15 +10,15 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useScaledWindowWidth } from '../../ui/useScaledWindowWidth';
 import { SlotTimeline } from './SlotTimeline';
-
-const MIN_WIDTH_FOR_DISTANCE = 390;
 import { capitalize, formatDuration, useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, type ColorName } from '../../ui/theme';
+import { useScaledWindowWidth } from '../../ui/useScaledWindowWidth';
+
+const MIN_WIDTH_FOR_DISTANCE = 390;
 
 /** The lower part of the slot card: a countdown while the slot is ahead, and the outcome afterwards. */
 export function BookingDetails({ booking }: { booking: Booking }) {
