@@ -1,16 +1,21 @@
 import createConfig from './app.config';
 
-function loadConfig(environment) {
-  jest.replaceProperty(process, 'env', { ...process.env, ...environment });
-  return createConfig();
-}
+beforeAll(() => {
+  process.env.NODE_ENV = 'production';
+});
 
-afterEach(() => jest.restoreAllMocks());
+afterAll(() => {
+  process.env.NODE_ENV = 'test';
+});
 
 test('a release build accepts an HTTPS address', () => {
-  expect(loadConfig({ NODE_ENV: 'production', EXPO_PUBLIC_API_URL: 'https://slots.example' }).name).toBe('Arribo');
+  process.env.EXPO_PUBLIC_API_URL = 'https://slots.example';
+
+  expect(createConfig().name).toBe('Arribo');
 });
 
 test.each(['http://slots.example', ''])('a release build refuses the address "%s"', (apiUrl) => {
-  expect(() => loadConfig({ NODE_ENV: 'production', EXPO_PUBLIC_API_URL: apiUrl })).toThrow('must start with https://');
+  process.env.EXPO_PUBLIC_API_URL = apiUrl;
+
+  expect(createConfig).toThrow(`must start with https:// in a release build, got "${apiUrl}"`);
 });
